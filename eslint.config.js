@@ -38,10 +38,7 @@ module.exports = defineConfig([
 	{
 		files: ["{app,components,hooks,stores,device,core}/**"],
 		rules: {
-			"no-restricted-properties": [
-				"error",
-				{ property: "toSorted", message: "Hermes lacks it: copy, then sort." },
-			],
+			"no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it: copy, then sort." }],
 		},
 	},
 ]);

@@ -1,0 +1,80 @@
+import type { SqlValue } from "@/core/ports";
+import { fold, naturalKey } from "@/core/text";
+import { LIST } from "./connection";
+import type { Library } from "./library";
+import type { KeyCard, KeyEntry, Tag } from "./model";
+import { readEntries, readTags } from "./read-rows";
+import { tagFinder } from "./tags";
+
+const ORDERS = { name: "sort_label, id", updated: "updated_at DESC, id", quantity: "quantity DESC, sort_label, id" };
+
+export type SortOrder = keyof typeof ORDERS;
+
+export interface KeyFilter {
+	search: string;
+	/** A key must have them all. */
+	tagIds: string[];
+	sort: SortOrder;
+}
+
+export interface KeyDetails extends KeyEntry {
+	tags: Tag[];
+}
+
+const CARD_COLUMNS = `id, label, code, quantity, coalesce(
+	(SELECT path FROM photos WHERE photos.id = primary_photo_id),
+	(SELECT path FROM photos WHERE key_id = keys.id ORDER BY position LIMIT 1)
+) AS photoPath`;
+
+/** A page of the grid; without `page`, every key that the filter lets through. */
+export function findCards(library: Library, filter: KeyFilter, page = { offset: 0, limit: -1 }): Promise<KeyCard[]> {
+	const conditions = ["deleted_at IS NULL"];
+	const values: SqlValue[] = [];
+	const search = fold(filter.search).trim();
+	if (search) {
+		conditions.push(`(instr(search_text, ?) OR id IN
+			(SELECT key_id FROM key_tags WHERE tag_id IN (SELECT id FROM tags WHERE instr(search_text, ?))))`);
+		values.push(search, search);
+	}
+	for (const tagId of filter.tagIds) {
+		conditions.push("EXISTS (SELECT 1 FROM key_tags WHERE key_id = keys.id AND tag_id = ?)");
+		values.push(tagId);
+	}
+	return library.read((sql) =>
+		sql.all<KeyCard>(
+			`SELECT ${CARD_COLUMNS} FROM keys WHERE ${conditions.join(" AND ")}
+			ORDER BY ${ORDERS[filter.sort]} LIMIT ? OFFSET ?`,
+			[...values, page.limit, page.offset],
+		),
+	);
+}
+
+/** Gives each item the card of its key, and drops those whose key is not in the library. */
+export async function withCards<Item extends { keyId: string }>(library: Library, items: Item[]) {
+	const cards = await library.read((sql) =>
+		sql.all<KeyCard>(`SELECT ${CARD_COLUMNS} FROM keys WHERE +deleted_at IS NULL AND id IN ${LIST}`, [
+			JSON.stringify(items.map((item) => item.keyId)),
+		]),
+	);
+	const byId = new Map(cards.map((card) => [card.id, card]));
+	return items.flatMap((item) => {
+		const card = byId.get(item.keyId);
+		return card ? [{ ...item, card }] : [];
+	});
+}
+
+export function findKey(library: Library, id: string): Promise<KeyDetails | null> {
+	return library.read(async (sql) => {
+		const [entry] = await readEntries(sql, [id]);
+		return entry ? { ...entry, tags: tagFinder(await readTags(sql))(entry.tagIds) } : null;
+	});
+}
+
+/** The tags that some key has, in natural order. */
+export async function findTagsInUse(library: Library): Promise<Tag[]> {
+	const tags = await library.read((sql) =>
+		sql.all<Tag>(`SELECT id, name, color FROM tags WHERE EXISTS
+			(SELECT 1 FROM key_tags CROSS JOIN keys ON keys.id = key_id WHERE tag_id = tags.id AND deleted_at IS NULL)`),
+	);
+	return tags.sort((a, b) => (naturalKey(a.name) < naturalKey(b.name) ? -1 : 1));
+}

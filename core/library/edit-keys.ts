@@ -1,0 +1,108 @@
+import { Failure } from "@/core/failure";
+import { type KeyFields, keyFieldsRule, LIMITS } from "./fields";
+import type { Library } from "./library";
+import { type KeyEntry, nextUpdatedAt, type Photo } from "./model";
+import { countKeys, readEntries, readKeys, readTags } from "./read-rows";
+import { createTagResolver } from "./tags";
+import { addTags, eraseDeletedKeys, eraseUnusedTags, putEntries, putKeys } from "./write-rows";
+
+export interface KeyDraft extends KeyFields {
+	/** Chosen when the draft is begun, so that saving it twice makes one key. */
+	id: string;
+	photos: Photo[];
+	primaryPhotoId: string | null;
+}
+
+type EditFailure = "invalid-field" | "key-limit" | "key-gone" | "too-many-photos";
+
+const tooManyPhotos = () =>
+	new Failure<EditFailure>("too-many-photos", `A key can have up to ${LIMITS.photos} photos.`);
+const keyGone = () => new Failure<EditFailure>("key-gone", "This key is no longer in the library.");
+
+/** Saves a key with its photos, wholly or not at all. After a failure the draft's photos are still there. */
+export async function saveKey(library: Library, draft: KeyDraft, keyLimit = Infinity): Promise<void> {
+	const checked = keyFieldsRule.safeParse(draft);
+	if (!checked.success) throw new Failure<EditFailure>("invalid-field", checked.error.issues[0].message);
+	if (draft.photos.length > LIMITS.photos) throw tooManyPhotos();
+	const { tags, ...fields } = checked.data;
+
+	await library.write(async (sql) => {
+		const [saved]: (KeyEntry | undefined)[] = await readEntries(sql, [draft.id]);
+		if (!saved && keyLimit !== Infinity && (await countKeys(sql)) >= keyLimit) {
+			throw new Failure<EditFailure>("key-limit", `The free plan holds up to ${keyLimit} keys.`);
+		}
+		// While a draft waits, a saved photo may get a new fingerprint, or go with an import.
+		const photos = draft.photos.flatMap(
+			(photo) =>
+				saved?.photos.find(({ id }) => id === photo.id) ?? (library.photoFiles.isReserved(photo.path) ? photo : []),
+		);
+		const resolver = createTagResolver(await readTags(sql), library.newId);
+		const tagIds = tags.map(resolver.idOf);
+		const now = library.now();
+		await addTags(sql, resolver.created);
+		await putEntries(sql, [
+			{
+				...fields,
+				id: draft.id,
+				tagIds,
+				photos,
+				primaryPhotoId: (photos.find(({ id }) => id === draft.primaryPhotoId) ?? photos.at(0))?.id ?? null,
+				createdAt: saved?.createdAt ?? now.toISOString(),
+				updatedAt: saved ? nextUpdatedAt(saved.updatedAt, now) : now.toISOString(),
+			},
+		]);
+		await eraseUnusedTags(sql);
+	});
+	await library.photoFiles.release(draft.photos.map((photo) => photo.path));
+}
+
+export function stepQuantity(library: Library, id: string, step: number): Promise<void> {
+	return library.write(async (sql) => {
+		const [key] = await readKeys(sql, [id]);
+		if (!key) throw keyGone();
+		const quantity = Math.min(LIMITS.quantity, Math.max(0, key.quantity + step));
+		if (quantity === key.quantity) return;
+		await putKeys(sql, [{ ...key, quantity, updatedAt: nextUpdatedAt(key.updatedAt, library.now()) }]);
+	});
+}
+
+/** A photo of its own for a draft, since two rows never share a file. */
+export async function copyPhoto(library: Library, photo: Photo): Promise<Photo> {
+	const path = await library.photoFiles.stage(await library.files.read(photo.path));
+	return { ...photo, id: library.newId(), path };
+}
+
+export async function addPhotoToKey(library: Library, id: string, photo: Photo): Promise<void> {
+	const copy = await copyPhoto(library, photo);
+	try {
+		await library.write(async (sql) => {
+			const [entry] = await readEntries(sql, [id]);
+			if (!entry) throw keyGone();
+			if (entry.photos.length >= LIMITS.photos) throw tooManyPhotos();
+			const photos = [...entry.photos, copy];
+			const primaryPhotoId = entry.primaryPhotoId ?? photos[0].id;
+			await putEntries(sql, [
+				{ ...entry, photos, primaryPhotoId, updatedAt: nextUpdatedAt(entry.updatedAt, library.now()) },
+			]);
+		});
+	} finally {
+		await library.photoFiles.release([copy.path]);
+	}
+}
+
+function setDeletedAt(library: Library, id: string, deletedAt: string | null) {
+	return library.write(async (sql) => {
+		await sql.run("UPDATE keys SET deleted_at = ? WHERE id = ?", [deletedAt, id]);
+		sql.changedKeyIds.add(id);
+	});
+}
+
+/** Hides the key. `finishDelete`, or else the next start, removes it and its files. */
+export const deleteKey = (library: Library, id: string) => setDeletedAt(library, id, library.now().toISOString());
+
+export const undoDelete = (library: Library, id: string) => setDeletedAt(library, id, null);
+
+export async function finishDelete(library: Library, id: string): Promise<void> {
+	await library.write((sql) => eraseDeletedKeys(sql, id));
+	await library.photoFiles.sweep();
+}

@@ -1,0 +1,49 @@
+import * as z from "zod/mini";
+import { caseless } from "@/core/text";
+
+export const LIMITS = { label: 60, code: 30, quantity: 999, tag: 24, notes: 500, photos: 4 } as const;
+
+/** Characters, not UTF-16 units: an emoji counts once. */
+export const lengthOf = (text: string) => Array.from(text).length;
+
+const textUpTo = (name: string, limit: number) =>
+	z.string().check(
+		z.trim(),
+		z.refine((text) => text.length <= limit || lengthOf(text) <= limit, `${name} can have up to ${limit} characters.`),
+		// SQLite's bindings cut text short at a NUL.
+		z.refine((text) => !text.includes("\0"), `${name} holds a character that is not text.`),
+	);
+
+const optionalTextUpTo = (name: string, limit: number) =>
+	z.pipe(
+		z.nullish(textUpTo(name, limit)),
+		z.transform((text) => text || null),
+	);
+
+const QUANTITY_RULE = `Quantity must be a whole number from 0 to ${LIMITS.quantity}.`;
+
+/** Each field's rule, shared by the editor, CSV files and backups. */
+export const fieldRules = {
+	label: textUpTo("A label", LIMITS.label).check(z.minLength(1, "Enter a label.")),
+	code: optionalTextUpTo("A code", LIMITS.code),
+	quantity: z.int(QUANTITY_RULE).check(z.gte(0, QUANTITY_RULE), z.lte(LIMITS.quantity, QUANTITY_RULE)),
+	notes: optionalTextUpTo("Notes", LIMITS.notes),
+	tagName: textUpTo("A tag", LIMITS.tag).check(z.minLength(1, "A tag needs a name.")),
+};
+
+export function distinctTagNames(names: string[]): string[] {
+	const firstSpellings = new Map<string, string>();
+	for (const name of names) if (!firstSpellings.has(caseless(name))) firstSpellings.set(caseless(name), name);
+	return [...firstSpellings.values()];
+}
+
+export const keyFieldsRule = z.object({
+	label: fieldRules.label,
+	code: fieldRules.code,
+	quantity: fieldRules.quantity,
+	tags: z.pipe(z.array(fieldRules.tagName), z.transform(distinctTagNames)),
+	notes: fieldRules.notes,
+});
+
+/** What a person enters for a key. Tags are names. */
+export type KeyFields = z.output<typeof keyFieldsRule>;

@@ -1,0 +1,7 @@
+// Little-endian float32, which is the byte order of every phone, browser and server that the app runs on.
+
+export const fingerprintToBytes = ({ buffer, byteOffset, byteLength }: Float32Array) =>
+	new Uint8Array(buffer, byteOffset, byteLength).slice();
+
+/** Copies, since the bytes may start anywhere in their buffer. */
+export const fingerprintFromBytes = (bytes: Uint8Array) => new Float32Array(new Uint8Array(bytes).buffer);

@@ -1,0 +1,55 @@
+import { createQueue } from "@/core/queue";
+import { FINGERPRINT_VERSION, type Print } from "@/core/recognition/fingerprint";
+import { type Connection, LIST } from "./connection";
+import { fingerprintFromBytes } from "./print-bytes";
+
+export interface KeyPrint extends Print {
+	keyId: string;
+}
+
+// Small enough that other reads get their turn while a large library loads.
+const KEYS_PER_READ = 250;
+
+/** Gives the function that lists the library's current fingerprints. They are read once, then only where changed. */
+export function createPrintIndex(connection: Connection) {
+	const inTurn = createQueue();
+	const staleKeyIds = new Set<string>();
+	let prints: KeyPrint[] | undefined;
+
+	connection.onKeysChanged((keyIds) => keyIds.forEach((id) => staleKeyIds.add(id)));
+
+	async function readPrints(keyIds: string[]) {
+		const found: KeyPrint[] = [];
+		for (let start = 0; start < keyIds.length; start += KEYS_PER_READ) {
+			const rows = await connection.read((sql) =>
+				sql.all<{ keyId: string; hash64: string; fingerprint: Uint8Array }>(
+					`SELECT key_id AS keyId, hash64, fingerprint FROM photos JOIN keys ON keys.id = key_id
+					WHERE key_id IN ${LIST} AND +deleted_at IS NULL AND +print_version = ? AND hash64 IS NOT NULL`,
+					[JSON.stringify(keyIds.slice(start, start + KEYS_PER_READ)), FINGERPRINT_VERSION],
+				),
+			);
+			for (const row of rows) found.push({ ...row, fingerprint: fingerprintFromBytes(row.fingerprint) });
+		}
+		return found;
+	}
+
+	async function refresh(): Promise<KeyPrint[]> {
+		if (prints && staleKeyIds.size === 0) return prints;
+		const stale = new Set(staleKeyIds);
+		staleKeyIds.clear();
+		const known = prints;
+		// Should a read fail, the next call starts afresh.
+		prints = undefined;
+		if (known) {
+			prints = known.filter((print) => !stale.has(print.keyId)).concat(await readPrints([...stale]));
+		} else {
+			const [{ ids }] = await connection.read((sql) =>
+				sql.all<{ ids: string }>("SELECT json_group_array(DISTINCT key_id) AS ids FROM photos"),
+			);
+			prints = await readPrints(JSON.parse(ids));
+		}
+		return prints;
+	}
+
+	return () => inTurn(refresh);
+}

@@ -1,0 +1,47 @@
+const LETTERS_WITHOUT_MARKS: Record<string, string> = {
+	ß: "ss",
+	æ: "ae",
+	œ: "oe",
+	ø: "o",
+	đ: "d",
+	ł: "l",
+	ı: "i",
+	ς: "σ",
+};
+
+/** For search: no case, no accents. */
+export function fold(text: string): string {
+	return text
+		.normalize("NFKD")
+		.toLowerCase()
+		.replace(/[\u0300-\u036f]/g, "")
+		.replace(/[ßæœøđłıς]/g, (letter) => LETTERS_WITHOUT_MARKS[letter]);
+}
+
+/** For telling whether two codes or tag names are the same: no case, but accents count. */
+export function caseless(text: string): string {
+	return text.trim().normalize("NFC").toLowerCase();
+}
+
+/** Sorts as plain text into natural order, 2 before 10: each number is led by its length. */
+export function naturalKey(text: string): string {
+	return fold(text).replace(/0*(\d+)/g, (_, digits: string) => String(digits.length).padStart(2, "0") + digits);
+}
+
+/** "1 key", "2 keys". */
+export function counted(count: number, noun: string, plural = `${noun}s`): string {
+	return `${count} ${count === 1 ? noun : plural}`;
+}
+
+const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
+
+/** "6 Jan 2027", in the device's time zone. */
+export function dayOf(instant: string): string {
+	const date = new Date(instant);
+	return `${date.getDate()} ${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
+}
+
+/** "6 Jan 2027, 09:05". */
+export function momentOf(instant: string): string {
+	return `${dayOf(instant)}, ${new Date(instant).toTimeString().slice(0, 5)}`;
+}
