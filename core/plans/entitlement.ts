@@ -1,0 +1,65 @@
+import { z } from "zod";
+import type { Purchase } from "./billing";
+import { PRODUCT_TIERS, TIERS } from "./tiers";
+
+export const entitlementRule = z.object({
+	/** The tier in force: a pending purchase has not raised it, and a revoked one has lowered it. */
+	tier: z.enum(TIERS),
+	source: z.enum(["none", "one_time", "legacy_subscription"]),
+	/** While the status is pending, the purchase that is awaited. */
+	purchaseId: z.string().nullable(),
+	validatedAt: z.string(),
+	status: z.enum(["active", "pending", "revoked"]),
+	legacySubscription: z.enum(["none", "active", "ended"]),
+});
+
+export type Entitlement = z.infer<typeof entitlementRule>;
+
+export const NO_PURCHASE: Entitlement = {
+	tier: "free",
+	source: "none",
+	purchaseId: null,
+	validatedAt: new Date(0).toISOString(),
+	status: "active",
+	legacySubscription: "none",
+};
+
+const tierOf = (purchase: Purchase) => PRODUCT_TIERS[purchase.productId] ?? "free";
+const isSubscription = (purchase: Purchase) => purchase.type === "subscription";
+
+/** The higher tier first; between equals, the one that cannot lapse. */
+const bestFirst = (a: Purchase, b: Purchase) =>
+	TIERS.indexOf(tierOf(b)) - TIERS.indexOf(tierOf(a)) || Number(isSubscription(a)) - Number(isSubscription(b));
+
+function legacyStatus(before: Entitlement, subscriptions: Purchase[]): Entitlement["legacySubscription"] {
+	if (subscriptions.some(({ active }) => active)) return "active";
+	return subscriptions.length > 0 || before.legacySubscription !== "none" ? "ended" : "none";
+}
+
+function standing(before: Entitlement, best: Purchase | undefined): Partial<Entitlement> {
+	if (best) {
+		const source = isSubscription(best) ? "legacy_subscription" : "one_time";
+		return { tier: tierOf(best), source, purchaseId: best.purchaseId };
+	}
+	return before.source === "none" ? {} : { source: before.source, status: "revoked" };
+}
+
+/** What the store's whole list of purchases makes of the cached entitlement. */
+export function entitlementFrom(before: Entitlement, listed: Purchase[], now: Date): Entitlement {
+	const purchases = listed.filter((purchase) => tierOf(purchase) !== "free");
+	const best = purchases.filter(({ active }) => active).sort(bestFirst)[0];
+	const after = {
+		...NO_PURCHASE,
+		...standing(before, best),
+		legacySubscription: legacyStatus(before, purchases.filter(isSubscription)),
+		validatedAt: now.toISOString(),
+	};
+	const awaited = before.status === "pending" && purchases.find(({ purchaseId }) => purchaseId === before.purchaseId);
+	return awaited && !awaited.active ? withPurchase(after, awaited, now) : after;
+}
+
+/** What one new purchase makes of it. */
+export function withPurchase(before: Entitlement, purchase: Purchase, now: Date): Entitlement {
+	if (!purchase.active) return { ...before, status: "pending", purchaseId: purchase.purchaseId };
+	return { ...before, ...standing(before, purchase), status: "active", validatedAt: now.toISOString() };
+}
