@@ -1,0 +1,91 @@
+import { distance, type Frame, frameBetween, type Point, profileOf, shiftFrame, toPhoto } from "./geometry";
+import { clamp, fitLine, type Line, mean, median, quantile, ramp } from "./numbers";
+import { longestRun, type Sketch } from "./sketch";
+
+/** A key in its standard pose: `neck` and `tip` are the landmarks that every photo of it is lined up by. */
+export interface PosedKey extends Sketch {
+	/** The blade's median width, and the head's greatest near the neck, in photo pixels. */
+	bladeWidth: number;
+	headWidth: number;
+	/** From 0 to 1, how certain it is that the cuts are on top when the tip points right. A half if both edges are alike. */
+	cutsOnTop: number;
+}
+
+const COLUMNS_PER_BLADE = 160;
+const BEHIND = 112;
+const COLUMNS = BEHIND + COLUMNS_PER_BLADE + 64;
+
+/** Finds the blade's direction and landmarks on an outline, or nothing if it is not a blade with a head. */
+export function poseKey(sketch: Sketch): PosedKey | undefined {
+	const first = poseOnce(sketch);
+	return first && poseOnce(first);
+}
+
+function poseOnce({ outline, neck, tip }: Sketch): PosedKey | undefined {
+	const frame: Frame = shiftFrame(frameBetween(neck, tip, COLUMNS_PER_BLADE), -BEHIND, 0);
+	const { top, bottom } = profileOf(outline, frame, COLUMNS);
+	const widths = top.map((y, x) => bottom[x] - y || 0);
+	let end = COLUMNS - 1;
+	while (end > 0 && widths[end] === 0) end--;
+	if (end < BEHIND + COLUMNS_PER_BLADE / 3) return undefined;
+	const width = median(widths.subarray(BEHIND, end));
+	const [narrowFrom] = longestRun(
+		widths.subarray(0, end).map((value) => value || Infinity),
+		1.6 * width,
+	);
+	const headWidth = quantile(widths.subarray(Math.max(0, Math.round(narrowFrom - 2.2 * width)), narrowFrom), 1);
+	if (!(headWidth > 1.6 * width)) return undefined;
+
+	// Each landmark is the mean of many crossings, which moves smoothly where a single one could jump.
+	const rise = Math.min(headWidth, 3 * width) - width;
+	const neckX = meanCrossing(widths, narrowFrom + 4, width + 0.45 * rise, width + 0.8 * rise);
+	const tipX = meanCrossing(widths, end + 1, 0.2 * width, 0.55 * width);
+	const length = tipX - neckX;
+	if (!(length > 1.2 * width)) return undefined;
+
+	const from = Math.round(neckX + 0.25 * length);
+	const to = Math.round(neckX + 0.88 * length);
+	const upper = straightEdge(top.subarray(from, to), width);
+	const lower = straightEdge(bottom.subarray(from, to), width);
+	const cutsOnTop = ramp(Math.log((upper.roughness + 0.006) / (lower.roughness + 0.006)), -0.6, 0.6);
+	const slope = cutsOnTop * lower.slope + (1 - cutsOnTop) * upper.slope;
+	const half = (to - from) / 2;
+	const middle = (upper.offset + lower.offset + (upper.slope + lower.slope) * half) / 2;
+	const along = (x: number): Point => toPhoto(frame, x, middle + slope * (x - from - half));
+	const unit = distance(neck, tip) / COLUMNS_PER_BLADE;
+	return {
+		outline,
+		neck: along(neckX),
+		tip: along(tipX),
+		bladeWidth: width * unit,
+		headWidth: headWidth * unit,
+		cutsOnTop,
+	};
+}
+
+const LEVELS = 9;
+
+/** Going from `start` towards the head, where the width first reaches each level from `low` to `high`, on average. */
+function meanCrossing(widths: Float32Array, start: number, low: number, high: number): number {
+	let x = clamp(start, 1, widths.length - 1);
+	let sum = 0;
+	for (let n = 0; n < LEVELS; n++) {
+		const level = low + ((high - low) * n) / (LEVELS - 1);
+		while (x > 1 && widths[x - 1] < level) x--;
+		sum += x - clamp((level - widths[x]) / (widths[x - 1] - widths[x]) || 0, 0, 1);
+	}
+	return sum / LEVELS;
+}
+
+/** The line that most of an edge follows, and how far the edge strays from it, in blade widths. */
+function straightEdge(edge: Float32Array, width: number): Line & { roughness: number } {
+	let line = { offset: median(edge), slope: 0 };
+	const strays = () => edge.map((y, x) => Math.abs(y - line.offset - line.slope * x) / width || 0);
+	for (const tolerance of [0.2, 0.08, 0.04, 0.03]) {
+		line = fitLine(
+			edge,
+			strays().map((stray, x) => (Number.isNaN(edge[x]) ? 0 : 1 / (1 + (stray / tolerance) ** 2))),
+		);
+	}
+	return { ...line, roughness: mean(strays()) };
+}

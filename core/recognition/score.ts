@@ -1,0 +1,76 @@
+import { FINGERPRINT_LENGTH, type Print } from "./fingerprint";
+
+/** The least score that Identify lists. */
+export const MATCH_SCORE = 0.55;
+/** From here the app names the key. */
+export const SURE_SCORE = 0.8;
+/** From here a new key is a possible duplicate. */
+export const DUPLICATE_SCORE = 0.85;
+
+const COSINE_SHARE = 0.7;
+const HASH_SHARE = 0.3;
+const TIE_MARGIN = 0.04;
+
+export interface Match {
+	keyId: string;
+	score: number;
+}
+
+/** What scoring needs of a print, worked out once for as long as the print is held. */
+interface Prepared {
+	length: number;
+	hashHigh: number;
+	hashLow: number;
+}
+
+const prepared = new WeakMap<Print, Prepared>();
+
+function prepare(print: Print): Prepared {
+	let entry = prepared.get(print);
+	if (!entry) {
+		entry = {
+			length: Math.sqrt(product(print.fingerprint, print.fingerprint)),
+			hashHigh: parseInt(print.hash64.slice(0, 8), 16) | 0,
+			hashLow: parseInt(print.hash64.slice(8), 16) | 0,
+		};
+		prepared.set(print, entry);
+	}
+	return entry;
+}
+
+function product(a: Float32Array, b: Float32Array): number {
+	let sum = 0;
+	for (let i = 0; i < FINGERPRINT_LENGTH; i++) sum += a[i] * b[i];
+	return sum;
+}
+
+function countBits(word: number): number {
+	const pairs = word - ((word >>> 1) & 0x55555555);
+	const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+	return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
+/** 0.7 × the fingerprints' cosine + 0.3 × the share of hash bits that agree. */
+export function scorePrints(a: Print, b: Print): number {
+	const first = prepare(a);
+	const second = prepare(b);
+	const lengths = first.length * second.length;
+	const cosine = lengths > 0 ? product(a.fingerprint, b.fingerprint) / lengths : 0;
+	const hamming = countBits(first.hashHigh ^ second.hashHigh) + countBits(first.hashLow ^ second.hashLow);
+	return COSINE_SHARE * cosine + HASH_SHARE * (1 - hamming / 64);
+}
+
+/** Each key's best score over its photos, best first. Prints must not be changed once they have been scored. */
+export function rankKeys(query: Print, library: Iterable<Print & { keyId: string }>, least = MATCH_SCORE): Match[] {
+	const best = new Map<string, number>();
+	for (const entry of library) {
+		const score = scorePrints(query, entry);
+		if (score >= least && score > (best.get(entry.keyId) ?? -Infinity)) best.set(entry.keyId, score);
+	}
+	return Array.from(best, ([keyId, score]) => ({ keyId, score })).sort((a, b) => b.score - a.score);
+}
+
+/** Whether the two best keys score so alike that their order means little. */
+export function isTooClose(matches: readonly Match[]): boolean {
+	return matches.length > 1 && matches[0].score - matches[1].score < TIE_MARGIN;
+}

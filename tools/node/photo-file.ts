@@ -1,0 +1,22 @@
+import { PHOTO_EDGE } from "@/core/recognition/pixels";
+
+const MAX_SOURCE_PIXELS = 200_000_000;
+const JPEG_QUALITY = 90;
+
+/**
+ * Does on Node what the phone's image manipulator does: upright, 1024 px at most, a JPEG with no EXIF. A photo that is
+ * all of that already comes back untouched. Throws if the bytes are no image, or over 200 megapixels.
+ */
+export async function preparePhoto(bytes: Uint8Array): Promise<Uint8Array> {
+	// Loaded on first use: commands that handle no photo should not wait for it.
+	const { default: sharp } = await import("sharp");
+	const image = sharp(bytes, { limitInputPixels: MAX_SOURCE_PIXELS });
+	const { format, width, height, exif, space } = await image.metadata();
+	if (format === "jpeg" && space === "srgb" && !exif && Math.max(width, height) <= PHOTO_EDGE) return bytes;
+	return image
+		.rotate()
+		.resize(PHOTO_EDGE, PHOTO_EDGE, { fit: "inside", withoutEnlargement: true })
+		.flatten({ background: "white" })
+		.jpeg({ quality: JPEG_QUALITY })
+		.toBuffer();
+}
