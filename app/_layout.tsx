@@ -1,0 +1,34 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { LibraryGate } from "@/components/LibraryGate";
+import { Routes } from "@/components/Routes";
+import { FONT, useColors } from "@/components/theme";
+import { queryClient } from "@/stores/queries";
+
+export default function Layout() {
+	const { ground } = useColors();
+	const [fontsReady, fontError] = useFonts({
+		[FONT]: require("@/assets/fonts/PublicSans-Regular.ttf"),
+		...MaterialIcons.font,
+	});
+	useEffect(() => void setBackgroundColorAsync(ground), [ground]);
+
+	return (
+		<GestureHandlerRootView style={[styles.root, { backgroundColor: ground }]}>
+			<StatusBar hidden />
+			<QueryClientProvider client={queryClient}>
+				<LibraryGate>{(fontsReady || fontError) && <Routes />}</LibraryGate>
+			</QueryClientProvider>
+		</GestureHandlerRootView>
+	);
+}
+
+const styles = StyleSheet.create({
+	root: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { goBack, useSystemBack } from "@/hooks/useSystemBack";
+import type { IconActionProps } from "./IconAction";
+import { Scroller } from "./Scroller";
+import { SPACE, useColors } from "./theme";
+import { TopBar } from "./TopBar";
+import { UndoBar } from "./UndoBar";
+
+interface Props {
+	title: string;
+	/** Replaces what the chevron and Android's back button do; null hides the chevron. */
+	onBack?: (() => void) | null;
+	action?: IconActionProps | false;
+	/** Hands the whole area to a list or the camera, with no margins or scrolling. */
+	bare?: boolean;
+	/** Stays at the bottom, above the keyboard. */
+	footer?: ReactNode;
+	/** A Sheet. While one is up, the rest cannot be reached. */
+	sheet?: ReactNode;
+	children?: ReactNode;
+}
+
+export function Screen({ title, onBack, action, bare, footer, sheet, children }: Props) {
+	const { ground } = useColors();
+	const covered = Boolean(sheet);
+	useSystemBack(covered ? null : onBack);
+	return (
+		<SafeAreaView style={[styles.fill, { backgroundColor: ground }]}>
+			<KeyboardAvoidingView behavior="padding" style={styles.fill}>
+				<View aria-hidden={covered} {...(covered && { inert: true })} style={styles.fill}>
+					<TopBar title={title} onBack={onBack === null ? undefined : (onBack ?? goBack)} action={action} />
+					{bare ? (
+						<View style={styles.fill}>{children}</View>
+					) : (
+						<Scroller contentContainerStyle={styles.content}>{children}</Scroller>
+					)}
+					<UndoBar />
+					{footer}
+				</View>
+				{sheet}
+			</KeyboardAvoidingView>
+		</SafeAreaView>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	content: {
+		flexGrow: 1,
+		gap: SPACE.section,
+		paddingHorizontal: SPACE.margin,
+		paddingTop: SPACE.item,
+		paddingBottom: SPACE.section,
+	},
+});

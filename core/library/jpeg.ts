@@ -1,0 +1,5 @@
+export interface Jpeg {
+	bytes: Uint8Array;
+	width: number;
+	height: number;
+}

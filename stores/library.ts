@@ -1,0 +1,22 @@
+import { create } from "zustand";
+import { messageOf } from "@/core/failure";
+import { type Library, openLibrary } from "@/core/library/library";
+import { createQueue } from "@/core/queue";
+import { deviceLibraryParts } from "@/device/library";
+import { refreshLibraryQueries } from "./queries";
+
+export const useOpenLibrary = create<{ library?: Library; error?: string }>(() => ({}));
+
+const inTurn = createQueue();
+
+export const openDeviceLibrary = () =>
+	inTurn(async () => {
+		if (useOpenLibrary.getState().library) return;
+		try {
+			const library = await openLibrary(await deviceLibraryParts());
+			library.onKeysChanged(refreshLibraryQueries);
+			useOpenLibrary.setState({ library }, true);
+		} catch (error) {
+			useOpenLibrary.setState({ error: messageOf(error) }, true);
+		}
+	});

@@ -1,0 +1,13 @@
+import { QueryClient } from "@tanstack/react-query";
+
+// Reads come from this device, so they go on offline and stay fresh until the library says that it changed.
+export const queryClient = new QueryClient({
+	defaultOptions: {
+		queries: { networkMode: "always", staleTime: Infinity, retry: false },
+		mutations: { networkMode: "always" },
+	},
+});
+
+export const LIBRARY_QUERIES = "library";
+
+export const refreshLibraryQueries = () => queryClient.invalidateQueries({ queryKey: [LIBRARY_QUERIES] });
