@@ -6,7 +6,7 @@ const BLACK = "#000000";
 const cameraPermission = "Key Library uses the camera to photograph your keys.";
 const faceIDPermission = "Key Library uses Face ID to unlock your library.";
 
-// The template and the modules' manifests ask for these. The system pickers need none of them.
+// The template and the modules' manifests ask for these. The app and the system pickers need none of them.
 // DETECT_SCREEN_CAPTURE has to stay: expo-screen-capture uses it as soon as it loads on Android 14.
 const NEEDLESS_PERMISSIONS = [
 	"RECORD_AUDIO",
@@ -14,6 +14,7 @@ const NEEDLESS_PERMISSIONS = [
 	"READ_EXTERNAL_STORAGE",
 	"WRITE_EXTERNAL_STORAGE",
 	"READ_MEDIA_IMAGES",
+	"ACCESS_WIFI_STATE",
 ];
 
 export default (): ExpoConfig => ({
@@ -39,7 +40,7 @@ export default (): ExpoConfig => ({
 	},
 	web: { output: "single", favicon: "./assets/images/favicon.png" },
 	plugins: [
-		"expo-router",
+		["expo-router", { sitemap: false }],
 		["expo-splash-screen", { backgroundColor: BLACK, image: "./assets/images/mark.png", imageWidth: 200 }],
 		[
 			"expo-camera",
