@@ -1,0 +1,31 @@
+import { z } from "zod";
+import { FINGERPRINT_LENGTH } from "@/core/recognition/fingerprint";
+
+// What the app and the server agree on.
+
+export const ANALYZE_PATH = "/analyze";
+export const ANALYSIS_TIMEOUT_MS = 15_000;
+/** About 4 MB as the app writes them, which a modest uplink carries well inside the timeout. */
+export const MAX_FINGERPRINTS = 2000;
+
+export const sentFingerprintSchema = z.object({
+	keyId: z.string().min(1).max(200),
+	// The length comes first, so that a huge list is refused without a complaint being made about each entry.
+	fingerprint: z
+		.custom<unknown[]>((list) => Array.isArray(list) && list.length === FINGERPRINT_LENGTH)
+		.pipe(z.array(z.float32())),
+});
+
+// Rounding can carry a perfect score a hair past 1.
+export const replySchema = z.object({
+	results: z.array(z.object({ keyId: z.string(), score: z.number().min(-1).max(1.001) })),
+});
+
+/** One for each photo, so a key may appear several times. */
+export type SentFingerprint = z.infer<typeof sentFingerprintSchema>;
+export type AnalysisReply = z.infer<typeof replySchema>;
+
+export interface AnalysisClient {
+	/** Rejects for anything but a well-formed 2xx reply. */
+	analyze(jpeg: Uint8Array, fingerprints: SentFingerprint[], signal?: AbortSignal): Promise<AnalysisReply>;
+}

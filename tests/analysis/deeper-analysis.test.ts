@@ -1,0 +1,88 @@
+import { chooseFingerprints } from "@/core/analysis/choose-fingerprints";
+import { MAX_FINGERPRINTS } from "@/core/analysis/contract";
+import { analyzeOnline, isInDoubt } from "@/core/analysis/deeper-analysis";
+import { createScriptedClient } from "@/core/analysis/scripted-client";
+import { hashOf } from "@/core/recognition/fingerprint";
+
+const UNAVAILABLE = "Online analysis unavailable, showing on-device matches.";
+
+function printOf(keyId, seed) {
+	const fingerprint = Float32Array.from({ length: 256 }, (_, n) => Math.sin((seed + 1) * (n + 1) ** 1.5) / 11);
+	return { keyId, fingerprint, hash64: hashOf(fingerprint) };
+}
+
+const photo = { path: "photos/query.jpg", print: null };
+const libraryOf = (prints) => ({ files: { read: async () => Uint8Array.of(1) }, prints: async () => prints });
+const library = libraryOf([printOf("a", 0), printOf("b", 1), printOf("c", 2)]);
+
+afterEach(() => jest.useRealTimers());
+
+test("it is offered under 0.80 and when there is no match at all", () => {
+	expect([[], [{ score: 0.799 }], [{ score: 0.8 }]].map(isInDoubt)).toEqual([true, true, false]);
+});
+
+test("a reply is sorted, and loses unknown keys, repeats and scores under 0.55", async () => {
+	const results = [
+		{ keyId: "a", score: 0.55 },
+		{ keyId: "b", score: 0.7 },
+		{ keyId: "stranger", score: 0.99 },
+		{ keyId: "b", score: 0.9 },
+		{ keyId: "c", score: 0.549 },
+	];
+	expect(await analyzeOnline(library, createScriptedClient({ results }), photo)).toEqual([results[3], results[0]]);
+});
+
+test("a key deleted while the server worked is left out", async () => {
+	jest.useFakeTimers();
+	const prints = [printOf("a", 0)];
+	const client = createScriptedClient({ results: [{ keyId: "a", score: 0.9 }], delayMs: 1000 });
+	const matches = analyzeOnline(libraryOf(prints), client, photo);
+	await jest.advanceTimersByTimeAsync(500);
+	prints.pop();
+	await jest.advanceTimersByTimeAsync(500);
+	expect(await matches).toEqual([]);
+});
+
+test("a failing service gives the fallback message", async () => {
+	await expect(analyzeOnline(library, createScriptedClient({ fails: true }), photo)).rejects.toThrow(UNAVAILABLE);
+});
+
+test("a service that takes 20 s is given up at 15 s exactly, and told so", async () => {
+	jest.useFakeTimers();
+	const client = createScriptedClient({ results: [{ keyId: "a", score: 0.9 }], delayMs: 20_000 });
+	const settled = jest.fn();
+	analyzeOnline(library, client, photo).then(settled, settled);
+	await jest.advanceTimersByTimeAsync(14_999);
+	expect(settled).not.toHaveBeenCalled();
+	await jest.advanceTimersByTimeAsync(1);
+	expect(settled).toHaveBeenCalledWith(expect.objectContaining({ kind: "unavailable", message: UNAVAILABLE }));
+	expect(client.requests[0].signal.aborted).toBe(true);
+});
+
+test("cancelling ends the wait at once", async () => {
+	jest.useFakeTimers();
+	const cancel = new AbortController();
+	const matches = analyzeOnline(library, createScriptedClient({ delayMs: 5000 }), photo, cancel.signal);
+	cancel.abort();
+	await expect(matches).rejects.toMatchObject({ kind: "cancelled" });
+});
+
+describe("a library past the server's limit", () => {
+	const prints = Array.from({ length: MAX_FINGERPRINTS + 500 }, (_, n) => printOf(`key ${n >> 1}`, n));
+
+	test("sends the photos most like the query", () => {
+		const last = prints.at(-1);
+		const sent = chooseFingerprints(prints, last);
+		expect(sent).toHaveLength(MAX_FINGERPRINTS);
+		expect(sent[0]).toEqual({
+			keyId: last.keyId,
+			fingerprint: [...last.fingerprint].map((value) => expect.closeTo(value, 4)),
+		});
+	});
+
+	test("covers every key first when the phone could not measure the query", () => {
+		const sent = chooseFingerprints(prints, null);
+		expect(sent).toHaveLength(MAX_FINGERPRINTS);
+		expect(new Set(sent.map(({ keyId }) => keyId)).size).toBe(prints.length / 2);
+	});
+});
