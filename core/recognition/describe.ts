@@ -83,7 +83,7 @@ export function describeKey(key: PosedKey): Description {
 	const relief = Math.max(stray(top), stray(bottom));
 	const head = HEAD_STATIONS.map((t) => {
 		const x = Math.round(BEHIND - t * COLUMNS_PER_BLADE);
-		return 1 * Math.log(clamp(mean(widths.subarray(x - 5, x + 6)) / width, 1, 8));
+		return 2 * Math.log(clamp(mean(widths.subarray(x - 5, x + 6)) / width, 1, 8));
 	});
 	const views: View[] = [];
 	const sN = 0.015;
@@ -106,7 +106,7 @@ export function describeKey(key: PosedKey): Description {
 						...a.map((v) => v * shrink),
 						...b.map((v) => v * shrink),
 						...head,
-						3 * Math.log(mean(blade) / COLUMNS_PER_BLADE),
+						5 * Math.log(mean(blade) / COLUMNS_PER_BLADE),
 						3 * Math.log(quantile(blade, 0.95) / mean(blade)),
 					]),
 				});

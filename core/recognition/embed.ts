@@ -13,7 +13,7 @@ let directions: Float64Array[] | undefined;
 export function embed(views: View[]): Print {
 	directions ??= orthogonalDirections(PHASES, MEASURES, SEED);
 	const sums = new Float64Array(FINGERPRINT_LENGTH);
-	const base = 0.7 * Math.sqrt(MEASURES);
+	const base = 1 * Math.sqrt(MEASURES);
 	const low = 0.25;
 	for (const { measures, weight } of views) {
 		for (let n = 0; n < PHASES; n++) {

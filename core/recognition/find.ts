@@ -23,7 +23,8 @@ export function findThings(thumbnail: Thumbnail, surface: Surface, strictness = 
 	const patches = patchesOf(mask).slice(0, MAX_THINGS);
 	return patches
 		.filter((patch) => patch.length >= Math.max(MIN_CELLS, patches[0].length / 10))
-		.map((patch) => thingOf(patch, mask.width, thumbnail.cell));
+		.map((patch) => thingOf(patch, mask.width, thumbnail.cell))
+		.filter((thing) => thing.points.length >= MIN_CELLS);
 }
 
 function standingOut(thumbnail: Thumbnail, surface: Surface, strictness: number): Mask {
@@ -42,7 +43,7 @@ function standingOut(thumbnail: Thumbnail, surface: Surface, strictness: number)
 	}
 	const [lightNoise, redNoise, yellowNoise] = residues.map((values) => DEVIATION_PER_MEDIAN * median(values));
 	const brighter = 1 / (lightNoise ** 2 + 0.02 ** 2);
-	const darker = 1 / (lightNoise ** 2 + 0.05 ** 2);
+	const darker = 1 / (lightNoise ** 2 + 0.075 ** 2);
 	const redder = 1 / (redNoise ** 2 + 0.01 ** 2);
 	const yellower = 1 / (yellowNoise ** 2 + (1.5 * 0.01) ** 2);
 	const limit = (3.6 * strictness) ** 2;

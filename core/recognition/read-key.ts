@@ -7,6 +7,7 @@ import type { Pixels } from "./pixels";
 import { poseKey } from "./pose";
 import { findLimbs, sketchKey } from "./sketch";
 import { readSurface } from "./surface";
+import { coarse, fine, traceKey } from "./trace";
 import { makeThumbnail } from "./thumbnail";
 
 export type Refusal = "no-key" | "several-keys" | "cut-off" | "too-small" | "blurred" | "low-contrast";
@@ -45,7 +46,10 @@ export async function readKey(pixels: Pixels, pause?: (fractionDone: number) => 
 		.flatMap((thing) => findLimbs(thing).map((limb) => ({ thing, limb })))
 		.sort((a, b) => b.limb.merit - a.limb.merit);
 	await pause?.(0.7);
-	const key = best && best.limb.merit > 0 && poseKey(sketchKey(best.thing, best.limb));
+	if (!best || !(best.limb.merit > 0)) return { ok: false, reason: "no-key" };
+	const sketch = sketchKey(best.thing, best.limb);
+	const rough = poseKey(traceKey(pixels, surface, sketch, coarse()));
+	const key = rough && poseKey(traceKey(pixels, surface, rough, fine()));
 	if (!key) return { ok: false, reason: "no-key" };
 	await pause?.(0.8);
 	const { views, relief } = describeKey(key);

@@ -32,9 +32,9 @@ export function readSurface(thumbnail: Thumbnail): Surface {
 
 function findEdges({ width, height, light, red, yellow }: Planes): Mask {
 	const weights = (stride: number) => [
-		grain(light, stride, 0.018) ** -2,
-		grain(red, stride, 0.008) ** -2,
-		grain(yellow, stride, 0.008 * 1.5) ** -2,
+		grain(light, stride, 0.0133) ** -2,
+		grain(red, stride, 0.00533) ** -2,
+		grain(yellow, stride, 0.00533 * 1.5) ** -2,
 	];
 	const [lightX, redX, yellowX] = weights(1);
 	const [lightY, redY, yellowY] = weights(width);
