@@ -1,10 +1,15 @@
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 
+const ESM_ONLY = "@noble/|@exodus/";
+
 const screens = (platform) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
 	testMatch: ["<rootDir>/tests/screens/**/*.test.tsx"],
 	setupFilesAfterEnv: ["<rootDir>/tests/screens/phone-stand-ins.ts"],
+	transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map((pattern) =>
+		pattern.replace("(?!(", `(?!(${ESM_ONLY}|@shopify/|`),
+	),
 	moduleNameMapper,
 });
 
@@ -16,7 +21,7 @@ module.exports = {
 			testEnvironment: "node",
 			testMatch: ["<rootDir>/tests/**/*.test.ts"],
 			transform: { "\\.[jt]s$": "<rootDir>/tests/support/transform.js" },
-			transformIgnorePatterns: ["/node_modules/(?!@noble/)"],
+			transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY})`],
 			// Globals are slow to reach inside jest's sandbox, and pixel loops reach for Math all the time.
 			sandboxInjectedGlobals: ["Math"],
 			moduleNameMapper,
