@@ -1,5 +1,5 @@
 import { connect } from "node:net";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import sharp from "sharp";
 import { MAX_FINGERPRINTS } from "@/core/analysis/contract";
 import { createHttpClient } from "@/core/analysis/http-client";
