@@ -7,6 +7,7 @@ import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { LibraryGate } from "@/components/LibraryGate";
+import { LockGate } from "@/components/LockGate";
 import { Routes } from "@/components/Routes";
 import { FONT, useColors } from "@/components/theme";
 import { queryClient } from "@/stores/queries";
@@ -23,7 +24,13 @@ export default function Layout() {
 		<GestureHandlerRootView style={[styles.root, { backgroundColor: ground }]}>
 			<StatusBar hidden />
 			<QueryClientProvider client={queryClient}>
-				<LibraryGate>{(fontsReady || fontError) && <Routes />}</LibraryGate>
+				<LibraryGate>
+					{(fontsReady || fontError) && (
+						<LockGate>
+							<Routes />
+						</LockGate>
+					)}
+				</LibraryGate>
 			</QueryClientProvider>
 		</GestureHandlerRootView>
 	);

@@ -2,7 +2,15 @@ import { Failure } from "@/core/failure";
 import type { FileStore, KeyValueStore } from "@/core/ports";
 import { createQueue } from "@/core/queue";
 import { createRecordStore, type LockRecord } from "./record";
-import { blockMsAfter, graceMs, type Instant, msBetween, pinRule, type TimeoutMin } from "./rules";
+import {
+	blockMsAfter,
+	graceMs,
+	type Instant,
+	type LockFailure,
+	msBetween,
+	refuseInvalidPin,
+	type TimeoutMin,
+} from "./rules";
 
 export interface LockParts {
 	secureStore: KeyValueStore;
@@ -24,8 +32,6 @@ export interface LockState {
 	/** Null when the lock is off. */
 	options: LockOptions | null;
 }
-
-export type LockFailure = "invalid-pin" | "wrong-pin" | "blocked" | "no-pin" | "pin-exists";
 
 const CLEAN_SLATE = { failedAttempts: 0, lockedUntil: null };
 
@@ -70,20 +76,15 @@ export function createLock({ secureStore, files, newSalt, hashPin, now, onChange
 		if (blockedMs() > 0) throw new Failure<LockFailure>("blocked", "Too many wrong PINs.");
 	}
 
-	function refuseInvalid(pin: string) {
-		const { error } = pinRule.safeParse(pin);
-		if (error) throw new Failure<LockFailure>("invalid-pin", error.issues[0].message);
-	}
-
 	async function secretFor(pin: string) {
-		refuseInvalid(pin);
+		refuseInvalidPin(pin);
 		const salt = newSalt();
 		return { salt, pinHash: await hashPin(pin, salt) };
 	}
 
 	async function verify(pin: string) {
 		refuseWhileBlocked();
-		refuseInvalid(pin);
+		refuseInvalidPin(pin);
 		const { salt, pinHash, failedAttempts } = current();
 		const isRight = (await hashPin(pin, salt)) === pinHash;
 		// Right or wrong, the result is stored before it shows: where nothing can be counted, nothing is learnt.

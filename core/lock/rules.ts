@@ -1,7 +1,10 @@
-import { z } from "zod";
+import { Failure } from "@/core/failure";
 
-export const LONGEST_PIN = 8;
-export const pinRule = z.string().regex(/^\d{4,8}$/, "A PIN has 4 to 8 digits.");
+export type LockFailure = "invalid-pin" | "wrong-pin" | "blocked" | "no-pin" | "pin-exists";
+
+export function refuseInvalidPin(pin: string) {
+	if (!/^\d{4,8}$/.test(pin)) throw new Failure<LockFailure>("invalid-pin", "A PIN has 4 to 8 digits.");
+}
 
 export const TIMEOUTS_MIN = [0, 1, 5, 15] as const;
 export type TimeoutMin = (typeof TIMEOUTS_MIN)[number];
@@ -34,7 +37,7 @@ export function msBetween(from: Instant, to: Instant): number {
 	return wall < steady - CLOCK_SLACK_MS ? Infinity : Math.max(wall, steady);
 }
 
-export const timeoutName = (minutes: TimeoutMin) => (minutes === 0 ? "Immediately" : `After ${minutes} min`);
+export const timeoutName = (minutes: TimeoutMin) => (minutes === 0 ? "Immediately" : `${minutes} min`);
 
 /** "30 s", "1 min 5 s", "2 h 8 min": rounded up, so it never reads zero during a block. */
 export function waitName(ms: number): string {

@@ -63,3 +63,7 @@ export function withPurchase(before: Entitlement, purchase: Purchase, now: Date)
 	if (!purchase.active) return { ...before, status: "pending", purchaseId: purchase.purchaseId };
 	return { ...before, ...standing(before, purchase), status: "active", validatedAt: now.toISOString() };
 }
+
+/** Plus and Pro unlock the same features, so nobody is sold a second. */
+export const mayBuy = ({ tier, source, status }: Entitlement) =>
+	status !== "pending" && (tier === "free" || source !== "one_time");

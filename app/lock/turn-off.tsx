@@ -1,0 +1,12 @@
+import { PinForm } from "@/components/PinForm";
+import { Screen } from "@/components/Screen";
+import { goBack } from "@/hooks/useSystemBack";
+import { lock } from "@/stores/lock";
+
+export default function TurnOffLockRoute() {
+	return (
+		<Screen title="Turn off app lock">
+			<PinForm label="Current PIN" verb="Turn off" onSubmit={(pin) => lock.turnOff(pin).then(goBack)} />
+		</Screen>
+	);
+}

@@ -1,0 +1,36 @@
+import Constants from "expo-constants";
+import { router } from "expo-router";
+import { LockSettings } from "@/components/LockSettings";
+import { RestorePurchase } from "@/components/RestorePurchase";
+import { Screen } from "@/components/Screen";
+import { TextAction } from "@/components/TextAction";
+import { Toggle } from "@/components/Toggle";
+import { Words } from "@/components/Words";
+import { planName, planStatus } from "@/core/plans/describe";
+import { useEntitlement } from "@/stores/plan";
+import { usePreferences } from "@/stores/preferences";
+
+export default function SettingsRoute() {
+	const { onlineAnalysis, lightScheme } = usePreferences();
+	const entitlement = useEntitlement();
+	return (
+		<Screen title="Settings">
+			<LockSettings />
+			<Toggle on={onlineAnalysis} onChange={(on) => usePreferences.setState({ onlineAnalysis: on })}>
+				Online analysis
+			</Toggle>
+			<Toggle on={lightScheme} onChange={(on) => usePreferences.setState({ lightScheme: on })}>
+				Swap colours
+			</Toggle>
+			<TextAction onPress={() => router.push("/backup")}>Backup & Import</TextAction>
+			<TextAction note={planStatus(entitlement)} onPress={() => router.push("/plans")}>
+				{planName(entitlement)}
+			</TextAction>
+			<RestorePurchase />
+			<TextAction onPress={() => router.push("/delete-all-data")}>Delete all data</TextAction>
+			<Words size="small" muted>
+				Key Library {Constants.expoConfig?.version}
+			</Words>
+		</Screen>
+	);
+}
