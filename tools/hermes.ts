@@ -44,7 +44,11 @@ async function bundle(entryFile: string): Promise<string> {
 		entryPoints: [entryFile],
 		bundle: true,
 		format: "iife",
-		target: "es2019",
+		target: "es2020",
+		// Packages resolve as they do under Metro.
+		platform: "neutral",
+		conditions: ["react-native", "browser"],
+		mainFields: ["react-native", "browser", "main"],
 		tsconfig: join(__dirname, "..", "tsconfig.json"),
 		write: false,
 		logLevel: "silent",
