@@ -4,6 +4,9 @@ import { resolve } from "node:path";
 import { readSettings } from "@/server/settings";
 import { startServer } from "./node/server-process";
 
+// Unless headless, Expo downloads a debugger for phones and announces itself on the local network.
+const KEEP_TO_THIS_MACHINE = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
+
 /** The usual port keeps Metro's cache warm, since the address is part of the bundle. Any other will do. */
 function startAnalysisServer() {
 	const usual = startServer({ PORT: String(readSettings(process.env).PORT) });
@@ -19,7 +22,7 @@ async function main() {
 		[require.resolve("expo/bin/cli"), "start", "--web", "--localhost", ...process.argv.slice(2)],
 		{
 			cwd: resolve(__dirname, ".."),
-			env: { ...process.env, ANALYSIS_URL: server.address, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+			env: { ...process.env, ...KEEP_TO_THIS_MACHINE, ANALYSIS_URL: server.address },
 			stdio: "inherit",
 		},
 	);
