@@ -15,6 +15,8 @@ interface Props {
 	action?: IconActionProps | false;
 	/** Hands the whole area to a list or the camera, with no margins or scrolling. */
 	bare?: boolean;
+	/** Stays under the top bar however far the rest has scrolled. */
+	pinned?: ReactNode;
 	/** Stays at the bottom, above the keyboard. */
 	footer?: ReactNode;
 	/** A Sheet. While one is up, the rest cannot be reached. */
@@ -22,7 +24,7 @@ interface Props {
 	children?: ReactNode;
 }
 
-export function Screen({ title, onBack, action, bare, footer, sheet, children }: Props) {
+export function Screen({ title, onBack, action, bare, pinned, footer, sheet, children }: Props) {
 	const { ground } = useColors();
 	const covered = Boolean(sheet);
 	useSystemBack(covered ? null : onBack);
@@ -31,6 +33,7 @@ export function Screen({ title, onBack, action, bare, footer, sheet, children }:
 			<KeyboardAvoidingView behavior="padding" style={styles.fill}>
 				<View aria-hidden={covered} {...(covered && { inert: true })} style={styles.fill}>
 					<TopBar title={title} onBack={onBack === null ? undefined : (onBack ?? goBack)} action={action} />
+					{pinned ? <View style={styles.pinned}>{pinned}</View> : null}
 					{bare ? (
 						<View style={styles.fill}>{children}</View>
 					) : (
@@ -47,6 +50,7 @@ export function Screen({ title, onBack, action, bare, footer, sheet, children }:
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
+	pinned: { paddingHorizontal: SPACE.margin, paddingBottom: SPACE.item },
 	content: {
 		flexGrow: 1,
 		gap: SPACE.section,

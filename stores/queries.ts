@@ -10,4 +10,8 @@ export const queryClient = new QueryClient({
 
 export const LIBRARY_QUERIES = "library";
 
-export const refreshLibraryQueries = () => queryClient.invalidateQueries({ queryKey: [LIBRARY_QUERIES] });
+export function refreshLibraryQueries() {
+	// Invalidating alone would let a first read that began before the change stand.
+	void queryClient.cancelQueries({ queryKey: [LIBRARY_QUERIES] });
+	return queryClient.invalidateQueries({ queryKey: [LIBRARY_QUERIES] });
+}

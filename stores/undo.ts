@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { messageOf } from "@/core/failure";
 
 const UNDO_MS = 5000;
 
@@ -9,10 +10,14 @@ interface Offer {
 
 export const useUndo = create<{ offers: Offer[] }>(() => ({ offers: [] }));
 
-/** Shows Undo for five seconds, then calls `finish`. Exactly one of the two is called. */
-export function offerUndo(message: string, undo: () => void, finish: () => void) {
-	const offer = { message, undo: () => settle(undo) };
-	const timer = setTimeout(() => settle(finish), UNDO_MS);
+/** Shows Undo for five seconds, then calls `finish`. An undo that fails is offered again, with the reason. */
+export function offerUndo(message: string, undo: () => Promise<void>, finish: () => Promise<void>) {
+	const offer = {
+		message,
+		undo: () => settle(() => undo().catch((error) => offerUndo(messageOf(error), undo, finish))),
+	};
+	// What cannot be finished now is finished at the next start.
+	const timer = setTimeout(() => settle(() => finish().catch(() => undefined)), UNDO_MS);
 
 	function settle(outcome: () => void) {
 		const { offers } = useUndo.getState();

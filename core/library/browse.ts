@@ -1,6 +1,7 @@
 import type { SqlValue } from "@/core/ports";
 import { fold, naturalKey } from "@/core/text";
 import { LIST } from "./connection";
+import type { KeyDraft } from "./edit-keys";
 import type { Library } from "./library";
 import type { KeyCard, KeyEntry, Tag } from "./model";
 import { readEntries, readTags } from "./read-rows";
@@ -26,8 +27,8 @@ const CARD_COLUMNS = `id, label, code, quantity, coalesce(
 	(SELECT path FROM photos WHERE key_id = keys.id ORDER BY position LIMIT 1)
 ) AS photoPath`;
 
-/** A page of the grid; without `page`, every key that the filter lets through. */
-export function findCards(library: Library, filter: KeyFilter, page = { offset: 0, limit: -1 }): Promise<KeyCard[]> {
+/** The first `limit` keys that the filter lets through, or all of them. */
+export function findCards(library: Library, filter: KeyFilter, limit = -1): Promise<KeyCard[]> {
 	const conditions = ["deleted_at IS NULL"];
 	const values: SqlValue[] = [];
 	const search = fold(filter.search).trim();
@@ -43,8 +44,8 @@ export function findCards(library: Library, filter: KeyFilter, page = { offset: 
 	return library.read((sql) =>
 		sql.all<KeyCard>(
 			`SELECT ${CARD_COLUMNS} FROM keys WHERE ${conditions.join(" AND ")}
-			ORDER BY ${ORDERS[filter.sort]} LIMIT ? OFFSET ?`,
-			[...values, page.limit, page.offset],
+			ORDER BY ${ORDERS[filter.sort]} LIMIT ?`,
+			[...values, limit],
 		),
 	);
 }
@@ -69,6 +70,11 @@ export function findKey(library: Library, id: string): Promise<KeyDetails | null
 		return entry ? { ...entry, tags: tagFinder(await readTags(sql))(entry.tagIds) } : null;
 	});
 }
+
+export const draftOfKey = (key: KeyDetails): KeyDraft => ({ ...key, tags: key.tags.map((tag) => tag.name) });
+
+export const hasKeys = (library: Library) =>
+	library.read(async (sql) => (await sql.all("SELECT 1 FROM keys WHERE deleted_at IS NULL LIMIT 1")).length > 0);
 
 /** The tags that some key has, in natural order. */
 export async function findTagsInUse(library: Library): Promise<Tag[]> {

@@ -17,7 +17,7 @@ type EditFailure = "invalid-field" | "key-limit" | "key-gone" | "too-many-photos
 
 const tooManyPhotos = () =>
 	new Failure<EditFailure>("too-many-photos", `A key can have up to ${LIMITS.photos} photos.`);
-const keyGone = () => new Failure<EditFailure>("key-gone", "This key is no longer in the library.");
+export const keyGone = () => new Failure<EditFailure>("key-gone", "This key is no longer in the library.");
 
 /** Saves a key with its photos, wholly or not at all. After a failure the draft's photos are still there. */
 export async function saveKey(library: Library, draft: KeyDraft, keyLimit = Infinity): Promise<void> {

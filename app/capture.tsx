@@ -1,0 +1,73 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { DiscardSheet } from "@/components/DiscardSheet";
+import { Screen } from "@/components/Screen";
+import { ShotReview } from "@/components/ShotReview";
+import { TextAction } from "@/components/TextAction";
+import { Viewfinder } from "@/components/Viewfinder";
+import { LIMITS } from "@/core/library/fields";
+import type { MeasuredPhoto } from "@/core/library/measure-photos";
+import { editorOf, useDraftActions } from "@/hooks/useDraftActions";
+import { useLibrary } from "@/hooks/useLibrary";
+import { useShooting } from "@/hooks/useShooting";
+import { goBack } from "@/hooks/useSystemBack";
+import { useDrafts } from "@/stores/draft";
+
+export default function Capture() {
+	const { draft: editorsDraft } = useLocalSearchParams<{ draft?: string }>();
+	const library = useLibrary();
+	const [id] = useState(() => editorsDraft ?? library.newId());
+	const photoCount = useDrafts((drafts) => drafts[id]?.photos.length ?? 0);
+	const { ensure, addPhoto, removePhoto, discard } = useDraftActions();
+	const [shot, setShot] = useState<MeasuredPhoto | null>(null);
+	const [leaving, setLeaving] = useState(false);
+	const shooting = useShooting((measured) => {
+		addPhoto(id, measured.photo);
+		setShot(measured);
+	});
+
+	function finish() {
+		ensure(id);
+		if (editorsDraft) goBack();
+		else router.replace(editorOf(id));
+	}
+
+	function retake() {
+		if (shot) removePhoto(id, shot.photo);
+		setShot(null);
+	}
+
+	function leave() {
+		if (editorsDraft) return goBack();
+		if (photoCount > 0) return setLeaving(true);
+		discard(id);
+		goBack();
+	}
+
+	return (
+		<Screen
+			title={`Photo ${shot ? photoCount : photoCount + 1} of ${LIMITS.photos}`}
+			bare={!shot}
+			onBack={shot ? retake : leave}
+			action={!shot && photoCount > 0 && { icon: "check", label: "Continue", onPress: finish }}
+			sheet={leaving && <DiscardSheet draftId={id} onStay={() => setLeaving(false)} />}
+		>
+			{shot ? (
+				<ShotReview
+					shot={shot}
+					onKeep={finish}
+					onRetake={retake}
+					onAnother={photoCount < LIMITS.photos ? () => setShot(null) : undefined}
+				/>
+			) : (
+				<Viewfinder shooting={shooting}>
+					{photoCount === 0 && !editorsDraft && (
+						<TextAction size="title" onPress={finish}>
+							Continue without a photo
+						</TextAction>
+					)}
+				</Viewfinder>
+			)}
+		</Screen>
+	);
+}

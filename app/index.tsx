@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import { BottomBar } from "@/components/BottomBar";
+import type { IconActionProps } from "@/components/IconAction";
+import { KeyGrid } from "@/components/KeyGrid";
+import { Screen } from "@/components/Screen";
+import { TextAction } from "@/components/TextAction";
+import { UnsavedDrafts } from "@/components/UnsavedDrafts";
+import { Words } from "@/components/Words";
+import { useHasKeys } from "@/hooks/useKeyGrid";
+
+const addKey = () => router.push("/capture");
+const openBackup = () => router.push("/backup");
+
+const TOOLBAR: IconActionProps[] = [
+	{ icon: "image-search", label: "Identify", onPress: () => router.push("/identify") },
+	{ icon: "add-circle-outline", label: "New key", onPress: addKey },
+	{ icon: "ios-share", label: "Export", onPress: () => router.push("/audit") },
+	{ icon: "more-horiz", label: "Settings", onPress: () => router.push("/settings") },
+];
+
+export default function Library() {
+	const isEmpty = useHasKeys() === false;
+	const reminders = <UnsavedDrafts />;
+	return (
+		<Screen
+			title="Library"
+			onBack={null}
+			action={{ icon: "import-export", label: "Backup & Import", onPress: openBackup }}
+			bare={!isEmpty}
+			footer={<BottomBar actions={TOOLBAR} />}
+		>
+			{isEmpty ? (
+				<>
+					{reminders}
+					<Words muted>No keys yet</Words>
+					<TextAction onPress={addKey}>Add key</TextAction>
+					<TextAction onPress={openBackup}>Import backup</TextAction>
+				</>
+			) : (
+				<KeyGrid>{reminders}</KeyGrid>
+			)}
+		</Screen>
+	);
+}

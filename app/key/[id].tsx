@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { Confirmation } from "@/components/Confirmation";
+import { KeyFacts } from "@/components/KeyFacts";
+import { Notice } from "@/components/Notice";
+import { PhotoCarousel } from "@/components/PhotoCarousel";
+import { Screen } from "@/components/Screen";
+import { TextAction } from "@/components/TextAction";
+import { Words } from "@/components/Words";
+import { messageOf } from "@/core/failure";
+import { findKey } from "@/core/library/browse";
+import { keyGone } from "@/core/library/edit-keys";
+import { momentOf } from "@/core/text";
+import { useKeyActions } from "@/hooks/useKeyActions";
+import { useLibraryQuery } from "@/hooks/useLibrary";
+
+export default function KeyDetail() {
+	const { id } = useLocalSearchParams<{ id: string }>();
+	const { data: key, error: loadError } = useLibraryQuery(["key", id], (library) => findKey(library, id));
+	const { error, edit, duplicate, step, remove } = useKeyActions();
+	const [deleting, setDeleting] = useState(false);
+
+	if (!key) {
+		return (
+			<Screen title="Key">
+				<Notice message={(loadError || key === null) && !deleting ? messageOf(loadError ?? keyGone()) : null} />
+			</Screen>
+		);
+	}
+
+	if (deleting) {
+		return (
+			<Confirmation
+				title="Delete key"
+				message={`Delete "${key.label}" and its photos?`}
+				verb="Delete"
+				onConfirm={() => remove(key)}
+				onBack={() => setDeleting(false)}
+			>
+				<Notice message={error} />
+			</Confirmation>
+		);
+	}
+
+	return (
+		<Screen
+			title="Key"
+			action={{ icon: "delete", label: "Delete key", onPress: () => setDeleting(true) }}
+			pinned={error && <Notice message={error} />}
+		>
+			<PhotoCarousel entry={key} />
+			<Words role="heading" size="row">
+				{key.label}
+			</Words>
+			<KeyFacts details={key} onStep={(by) => step(key, by)} />
+			<TextAction onPress={() => edit(key)}>Edit</TextAction>
+			<TextAction onPress={() => duplicate(key)}>Duplicate</TextAction>
+			<Words size="small" muted>{`Created ${momentOf(key.createdAt)}\nUpdated ${momentOf(key.updatedAt)}`}</Words>
+		</Screen>
+	);
+}

@@ -1,0 +1,1 @@
+export const discardCached = (uri: string) => URL.revokeObjectURL(uri);
