@@ -41,6 +41,7 @@ export function ScanResults({ unknown, onRetake }: { unknown: MeasuredPhoto; onR
 					<Verdict unknown={unknown} matches={shown} />
 					<WaitingPhotos />
 					{shown.length === 0 && <TextAction onPress={onRetake}>Retake</TextAction>}
+					<DeeperAnalysis photo={unknown.photo} matches={scan.matches.onDevice} onMatches={scan.showOnline} />
 					{shown.map((match) => (
 						<MatchLine
 							key={match.keyId}
@@ -51,7 +52,6 @@ export function ScanResults({ unknown, onRetake }: { unknown: MeasuredPhoto; onR
 							onCompare={() => setComparedId(match.keyId)}
 						/>
 					))}
-					<DeeperAnalysis photo={unknown.photo} matches={scan.matches.onDevice} onMatches={scan.showOnline} />
 					{shown.length === 0 ? addAsNewKey : <TextAction onPress={() => setRejecting(true)}>None of these</TextAction>}
 				</>
 			)}
