@@ -1,0 +1,21 @@
+import { Failure } from "@/core/failure";
+
+type BackupFailureKind =
+	| "not-a-backup"
+	| "incomplete"
+	| "damaged"
+	| "newer-version"
+	| "too-large"
+	| "wrong-password"
+	| "password-needed"
+	| "photos-damaged"
+	| "unverified"
+	| "library-changed"
+	| "cancelled";
+
+export class BackupFailure extends Failure<BackupFailureKind> {}
+
+export const notABackup = () => new BackupFailure("not-a-backup", "This file is not a key backup.");
+
+export const damaged = (detail: string, cause?: unknown) =>
+	new BackupFailure("damaged", `This backup is damaged: ${detail}`, { cause });

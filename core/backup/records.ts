@@ -1,0 +1,133 @@
+import { toBase64 } from "@exodus/bytes/base64.js";
+import * as z from "zod/mini";
+import { fieldRules } from "@/core/library/fields";
+import type { Key, LibraryContents, Photo, Tag } from "@/core/library/model";
+import { fingerprintFromBytes, fingerprintToBytes } from "@/core/library/print-bytes";
+import { FINGERPRINT_LENGTH, FINGERPRINT_VERSION, hashOf, type Print } from "@/core/recognition/fingerprint";
+import { damaged } from "./failure";
+import { bytesOfBase64, instantRule, jsonFromBytes, jsonToBytes, validated } from "./json";
+import { checkLimit } from "./limits";
+
+export const DATA_NAME = "data.json";
+export const photoEntryName = (photoId: string) => `photos/${photoId}.jpg`;
+
+/** A photo of a backup, which has no file in the library yet. */
+export type ListedPhoto = Omit<Photo, "path">;
+
+export interface BackupContents {
+	keys: (Key & { photos: ListedPhoto[] })[];
+	tags: Tag[];
+}
+
+// Ids end up in links and in the entry names of later backups, where a dot or a slash would mean something.
+const id = z.string().check(z.regex(/^[\w-]{1,64}$/));
+const pixels = z.int().check(z.gte(1));
+
+const keyRule = z.object({
+	id,
+	label: fieldRules.label,
+	code: fieldRules.code,
+	quantity: fieldRules.quantity,
+	tagIds: z.nullish(z.custom<unknown[]>(Array.isArray)),
+	notes: fieldRules.notes,
+	primaryPhotoId: z.nullish(z.string()),
+	createdAt: instantRule,
+	updatedAt: instantRule,
+});
+
+const photoRule = z.object({
+	id,
+	keyId: z.string(),
+	width: pixels,
+	height: pixels,
+	order: z.int(),
+	createdAt: instantRule,
+	// A bad fingerprint is no loss: it is made again from the photo.
+	fingerprint: z.optional(z.unknown()),
+	fingerprintVersion: z.optional(z.unknown()),
+});
+
+const tagRule = z.object({
+	id,
+	name: fieldRules.tagName,
+	color: z.string().check(z.regex(/^#([\da-f]{3}|[\da-f]{6}|[\da-f]{8})$/i)),
+});
+
+const list = z.custom<unknown[]>(Array.isArray);
+const dataRule = z.object({ keys: list, photos: list, tags: list });
+
+/** Checks one record at a time and stops at the first bad one, so a million bad records cost no more. */
+function recordsById<Rule extends z.ZodMiniType<{ id: string }>>(rule: Rule, values: unknown[], noun: string) {
+	const records = new Map<unknown, z.output<Rule>>();
+	values.forEach((value, index) => {
+		const record = validated(rule, value, `${noun} ${index + 1}`);
+		if (records.has(record.id)) throw damaged(`${noun} ${index + 1} has the id of an earlier ${noun}.`);
+		records.set(record.id, record);
+	});
+	return records;
+}
+
+/** The hash is derived again, so that it cannot disagree with its fingerprint. */
+function printOf({ fingerprint: text, fingerprintVersion }: z.output<typeof photoRule>): Print | null {
+	if (fingerprintVersion !== FINGERPRINT_VERSION || typeof text !== "string") return null;
+	const bytes = bytesOfBase64(text, FINGERPRINT_LENGTH * Float32Array.BYTES_PER_ELEMENT);
+	if (!bytes) return null;
+	const fingerprint = fingerprintFromBytes(bytes);
+	let energy = 0;
+	for (let index = 0; index < fingerprint.length; index++) energy += fingerprint[index] ** 2;
+	return energy > 0 && energy < Infinity ? { fingerprint, hash64: hashOf(fingerprint) } : null;
+}
+
+/** Reads data.json. A bad record refuses the backup; a reference to a record that is not there is dropped. */
+export function parseContents(bytes: Uint8Array | null): BackupContents {
+	const data = validated(dataRule, jsonFromBytes(DATA_NAME, bytes), DATA_NAME);
+	checkLimit("photoCount", data.photos.length);
+	const tags = recordsById(tagRule, data.tags, "tag");
+	const keys = [...recordsById(keyRule, data.keys, "key").values()];
+	const photosByKey = new Map(keys.map((key) => [key.id, [] as ListedPhoto[]]));
+
+	for (const record of [...recordsById(photoRule, data.photos, "photo").values()].sort((a, b) => a.order - b.order)) {
+		const { id, width, height, createdAt } = record;
+		const print = printOf(record);
+		photosByKey
+			.get(record.keyId)
+			?.push({ id, width, height, createdAt, print, printVersion: print && FINGERPRINT_VERSION });
+	}
+	return {
+		keys: keys.map((key) => ({
+			...key,
+			tagIds: (key.tagIds ?? []).flatMap((tagId) => tags.get(tagId)?.id ?? []),
+			primaryPhotoId: key.primaryPhotoId ?? null,
+			photos: photosByKey.get(key.id) ?? [],
+		})),
+		tags: [...tags.values()],
+	};
+}
+
+export function contentsToBytes({ keys, tags }: LibraryContents): Uint8Array {
+	const usedTagIds = new Set(keys.flatMap((key) => key.tagIds));
+	return jsonToBytes({
+		keys: keys.map(({ photos, ...key }) => key),
+		photos: keys.flatMap((key) =>
+			key.photos.map(({ id, width, height, createdAt, print, printVersion }, order) => ({
+				id,
+				keyId: key.id,
+				width,
+				height,
+				order,
+				createdAt,
+				fingerprint: print && toBase64(fingerprintToBytes(print.fingerprint)),
+				hash64: print && print.hash64,
+				fingerprintVersion: print && printVersion,
+			})),
+		),
+		tags: tags.filter((tag) => usedTagIds.has(tag.id)),
+	});
+}
+
+/** The key with only these photos. If its primary photo is not among them, the first takes over. */
+export function withPhotos<Entry extends Key, Kept extends { id: string }>(key: Entry, photos: Kept[]) {
+	const primaryStays = key.primaryPhotoId === null || photos.some((photo) => photo.id === key.primaryPhotoId);
+	const primaryPhotoId = primaryStays ? key.primaryPhotoId : (photos.at(0)?.id ?? null);
+	return { ...(key as Omit<Entry, "photos">), photos, primaryPhotoId };
+}

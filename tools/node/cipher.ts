@@ -1,0 +1,4 @@
+import * as crypto from "node:crypto";
+import { nodeStyleCipher } from "@/core/backup/cipher";
+
+export const cipher = nodeStyleCipher(crypto);
