@@ -1,11 +1,15 @@
 import { Command } from "commander";
 import { messageOf } from "@/core/failure";
+import { addBackupCommands } from "./commands/backup";
 import { addFingerprintCommand } from "./commands/fingerprint";
+import { addListCommand } from "./commands/list";
 
 const program = new Command("keys")
 	.description("Measures key photos, and opens libraries and backups without a phone.")
 	.option("--library <DIR>", "the library's folder, made if absent");
 
+addBackupCommands(program);
+addListCommand(program);
 addFingerprintCommand(program);
 
 program.parseAsync().catch((error) => {
