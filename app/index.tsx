@@ -25,7 +25,7 @@ export default function Library() {
 		<Screen
 			title="Library"
 			onBack={null}
-			action={{ icon: "import-export", label: "Backup & Import", onPress: openBackup }}
+			action={{ icon: "settings-backup-restore", label: "Backup & Import", onPress: openBackup }}
 			bare={!isEmpty}
 			footer={<BottomBar actions={TOOLBAR} />}
 		>

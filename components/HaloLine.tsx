@@ -5,7 +5,7 @@ import { OVER_PHOTO } from "./theme";
 export function HaloLine({ path, width }: { path: string; width: number }) {
 	return (
 		<G fill="none" strokeLinejoin="round">
-			<Path d={path} stroke={OVER_PHOTO.halo} strokeWidth={2.6 * width} strokeOpacity={0.7} />
+			<Path d={path} stroke={OVER_PHOTO.halo} strokeWidth={2.6 * width} />
 			<Path d={path} stroke={OVER_PHOTO.line} strokeWidth={width} />
 		</G>
 	);

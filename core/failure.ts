@@ -14,8 +14,9 @@ export function isFailure<Kind extends string>(error: unknown, kind: Kind): erro
 }
 
 // Node, Android, iOS (Cocoa error 640), SQLite and browsers each word a full disk differently.
+// In a browser, SQLite reports a write past the quota as an I/O error.
 const FULL_DISK =
-	/ENOSPC|EDQUOT|no space left|enough space|out of space|Code=640|SQLITE_FULL|disk is full|QuotaExceeded/i;
+	/ENOSPC|EDQUOT|no space left|enough space|out of space|Code=640|SQLITE_FULL|disk is full|disk I\/O error|QuotaExceeded/i;
 
 export function isStorageFull(error: unknown): boolean {
 	if (typeof error !== "object" || error === null) return false;
