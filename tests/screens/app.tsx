@@ -1,8 +1,9 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { configure, fireEvent, screen } from "@testing-library/react-native";
+import { configure, fireEvent, render, screen } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
-import { renderRouter } from "expo-router/testing-library";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/testing-library";
 import { eraseAllKeys } from "@/core/library/write-rows";
 import { useDrafts } from "@/stores/draft";
 import { openDeviceLibrary, useOpenLibrary } from "@/stores/library";
@@ -22,13 +23,11 @@ export async function emptyLibrary() {
 	return library;
 }
 
-/** The whole app, from its real routes. */
-export function startApp(initialUrl = "/") {
-	const app = renderRouter("./app", { initialUrl });
-	// The app runs on its real timers and promises, and tests wait for what it shows.
-	jest.useRealTimers();
+/** The whole app, from its real routes. Not renderRouter, whose fake timers would stop SQLite's queue and the scan. */
+export function startApp(location = "/") {
+	render(<ExpoRoot context={getMockContext("./app")} location={location} />);
+	// Work goes on between a test's steps, and tests wait for what it shows.
 	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-	return app;
 }
 
 export const press = async (name) => fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
