@@ -27,6 +27,14 @@ module.exports = defineConfig([
 	expo,
 	{ files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
 	{ files: ["*.js", "plugins/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+	// fast-check is used through its default export, and Playwright finds a fixture's needs in its first parameter.
+	{
+		files: ["{tests,e2e}/**"],
+		rules: {
+			"import/no-named-as-default-member": "off",
+			"no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+		},
+	},
 	restrict(["app/**"], [nodeOnly], [rawPrimitives]),
 	restrict(["components/**"], [nodeOnly, folders("app")], [rawPrimitives]),
 	restrict(["components/{Words,Field,Tap}.tsx"], [nodeOnly, folders("app")]),

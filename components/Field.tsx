@@ -5,6 +5,8 @@ import { Notice } from "./Notice";
 import { FONT, maxTextScale, SPACE, TEXT_SIZES, TOUCH_TARGET, useColors } from "./theme";
 import { Words } from "./Words";
 
+export type FieldInput = TextInput;
+
 interface Props extends Omit<TextInputProps, "style"> {
 	label: string;
 	/** Shows the label inside the empty field instead of above it. */
@@ -12,7 +14,7 @@ interface Props extends Omit<TextInputProps, "style"> {
 	value: string;
 	onChangeText(text: string): void;
 	error?: string | null;
-	ref?: Ref<TextInput>;
+	ref?: Ref<FieldInput>;
 }
 
 export function Field({ label, labelInside, error, onFocus, onBlur, ...props }: Props) {

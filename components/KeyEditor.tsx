@@ -1,5 +1,4 @@
 import { useRef, useState } from "react";
-import type { TextInput } from "react-native";
 import { readForm } from "@/core/library/key-form";
 import { useDraftActions } from "@/hooks/useDraftActions";
 import { useSaveDraft } from "@/hooks/useSaveDraft";
@@ -8,7 +7,7 @@ import { type Draft, editDraft } from "@/stores/draft";
 import { DiscardSheet } from "./DiscardSheet";
 import { DraftPhotos } from "./DraftPhotos";
 import { DuplicatesSheet } from "./DuplicatesSheet";
-import { Field } from "./Field";
+import { Field, type FieldInput } from "./Field";
 import { Notice } from "./Notice";
 import { Screen } from "./Screen";
 import { TagField } from "./TagField";
@@ -19,9 +18,9 @@ export function KeyEditor({ draft }: { draft: Draft }) {
 	const { discard } = useDraftActions();
 	const [leaving, setLeaving] = useState(false);
 	const [labelVisited, setLabelVisited] = useState(!draft.isNew);
-	const codeInput = useRef<TextInput>(null);
-	const quantityInput = useRef<TextInput>(null);
-	const tagInput = useRef<TextInput>(null);
+	const codeInput = useRef<FieldInput>(null);
+	const quantityInput = useRef<FieldInput>(null);
+	const tagInput = useRef<FieldInput>(null);
 
 	const bind = (name: "label" | "code" | "quantity" | "notes") => ({
 		value: draft[name],

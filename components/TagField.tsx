@@ -1,11 +1,11 @@
 import type { Ref } from "react";
-import { type TextInput, View } from "react-native";
+import { View } from "react-native";
 import { distinctTagNames, fieldRules } from "@/core/library/fields";
 import { caseless, fold } from "@/core/text";
 import { useTagsInUse } from "@/hooks/useKeyGrid";
 import { type Draft, editDraft } from "@/stores/draft";
 import { Chip } from "./Chip";
-import { Field } from "./Field";
+import { Field, type FieldInput } from "./Field";
 import { Row } from "./Row";
 
 const MOST_SUGGESTIONS = 8;
@@ -13,7 +13,7 @@ const MOST_SUGGESTIONS = 8;
 const isTagName = (name: string) => fieldRules.tagName.safeParse(name).success;
 
 /** A key's tags as chips. Enter, a comma or a semicolon makes one; the library's own are offered. */
-export function TagField({ draft, error, ref }: { draft: Draft; error?: string; ref: Ref<TextInput> }) {
+export function TagField({ draft, error, ref }: { draft: Draft; error?: string; ref: Ref<FieldInput> }) {
 	const known = useTagsInUse() ?? [];
 	const chosen = new Set(draft.tags.map(caseless));
 	const suggestions = known
