@@ -1,0 +1,7 @@
+import { dayOfUse } from "./day-of-use";
+import { replaying } from "./tape";
+
+dayOfUse(replaying(globalThis.INPUT)).then(
+	(seen) => console.log(JSON.stringify(seen)),
+	(error) => console.log(JSON.stringify(error.stack)),
+);
