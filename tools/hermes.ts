@@ -49,6 +49,7 @@ async function bundle(entryFile: string): Promise<string> {
 		platform: "neutral",
 		conditions: ["react-native", "browser"],
 		mainFields: ["react-native", "browser", "main"],
+		alias: { jszip: "jszip/dist/jszip.min.js" },
 		tsconfig: join(__dirname, "..", "tsconfig.json"),
 		write: false,
 		logLevel: "silent",
