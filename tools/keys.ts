@@ -2,6 +2,7 @@ import { Command } from "commander";
 import { messageOf } from "@/core/failure";
 import { addBackupCommands } from "./commands/backup";
 import { addFingerprintCommand } from "./commands/fingerprint";
+import { addGainCommand } from "./commands/gain";
 import { addListCommand } from "./commands/list";
 
 const program = new Command("keys")
@@ -11,6 +12,7 @@ const program = new Command("keys")
 addBackupCommands(program);
 addListCommand(program);
 addFingerprintCommand(program);
+addGainCommand(program);
 
 program.parseAsync().catch((error) => {
 	console.error(messageOf(error));

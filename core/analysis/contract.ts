@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod/mini";
 import { FINGERPRINT_LENGTH } from "@/core/recognition/fingerprint";
 
 // What the app and the server agree on.
@@ -9,16 +9,17 @@ export const ANALYSIS_TIMEOUT_MS = 15_000;
 export const MAX_FINGERPRINTS = 2000;
 
 export const sentFingerprintSchema = z.object({
-	keyId: z.string().min(1).max(200),
+	keyId: z.string().check(z.minLength(1), z.maxLength(200)),
 	// The length comes first, so that a huge list is refused without a complaint being made about each entry.
-	fingerprint: z
-		.custom<unknown[]>((list) => Array.isArray(list) && list.length === FINGERPRINT_LENGTH)
-		.pipe(z.array(z.float32())),
+	fingerprint: z.pipe(
+		z.custom<number[]>((list) => Array.isArray(list) && list.length === FINGERPRINT_LENGTH),
+		z.array(z.float32()),
+	),
 });
 
 // Rounding can carry a perfect score a hair past 1.
 export const replySchema = z.object({
-	results: z.array(z.object({ keyId: z.string(), score: z.number().min(-1).max(1.001) })),
+	results: z.array(z.object({ keyId: z.string(), score: z.number().check(z.gte(-1), z.lte(1.001)) })),
 });
 
 /** One for each photo, so a key may appear several times. */
