@@ -19,7 +19,7 @@ export function OutlinedPhoto({ photo, reading, tallest }: MeasuredPhoto & { tal
 			{reading.ok && (
 				<Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} style={styles.outline}>
 					<HaloLine
-						path={`M${reading.outline.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}Z`}
+						path={`M${reading.outline.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`}
 						width={(height * aspectRatio) / 260}
 					/>
 				</Svg>

@@ -1,8 +1,8 @@
-import type { Refusal } from "@/core/recognition/read-key";
+import type { Refusal } from "@/core/recognition/faults";
 
 /** Why a photo cannot be measured, and what to do about it. */
 export const REFUSAL_ADVICE: Record<Refusal, string> = {
-	"no-key": "No key found. Lay one key flat on a plain background.",
+	"no-key": "No key found. Lay one whole key flat on a plain background of another colour.",
 	"several-keys": "Several keys are in the photo. Photograph one at a time.",
 	"cut-off": "The key is cut off. Move back until all of it is in the frame.",
 	"too-small": "The key is too small in the photo. Move closer.",

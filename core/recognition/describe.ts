@@ -1,116 +1,113 @@
+import { describeBit, findBit } from "./describe-bit";
+import { cutWaves, floorsOf, reliefOf, type Warp } from "./describe-cuts";
 import { distance, frameBetween, profileOf, shiftFrame } from "./geometry";
-import { clamp, fitLine, mean, quantile, ramp } from "./numbers";
+import { BEHIND, BLADE, CUT_WAVES, spanOf, type View } from "./measures";
+import { quantile, ramp } from "./numbers";
 import type { PosedKey } from "./pose";
-
-/** One way in which the key may be read. Distance between `measures` is unlikeness: 1 is about two steps at one cut. */
-export interface View {
-	measures: Float64Array;
-	weight: number;
-}
 
 export interface Description {
 	views: View[];
-	/** How far the more deeply cut edge strays from a straight line, in blade widths. */
-	relief: number;
+	/** Neither edge shows cuts. */
+	shapeOnly: boolean;
 }
 
-const COLUMNS_PER_BLADE = 128;
-const BEHIND = 64;
-const COLUMNS = BEHIND + COLUMNS_PER_BLADE + 16;
-const CUT_WAVES = 16;
-const BACK_WAVES = 10;
-const HEAD_STATIONS = [0.06, 0.16, 0.26, 0.36];
-export const MEASURES = CUT_WAVES + BACK_WAVES + HEAD_STATIONS.length + 2;
-const SAMPLES = 48;
+/** Relief, in blade widths, at which an edge may just be cut, and at which it surely is. */
+const RELIEF = { faint: 0.027, plain: 0.045 };
+const BACK_WAVES = 6;
 
-const WAVES = Array.from({ length: CUT_WAVES }, (_, wave) =>
-	new Float64Array(SAMPLES).map(
-		(__, i) => (Math.SQRT2 * Math.sin((Math.PI * (wave + 1) * (i + 0.5)) / SAMPLES)) / SAMPLES,
-	),
-);
+/** What each part counts for. These were fitted; together they set where a score of 0.80 falls. */
+const WEIGHTS = {
+	cuts: 30,
+	back: 0.27,
+	headToBlade: 1.48,
+	headToLength: 1.07,
+	bladeToLength: 1.4,
+	tip: 1.8,
+	isCut: 0.256,
+};
+/** With no cuts to go by, the edges count for less and the blank for more. */
+const UNCUT = { cuts: 0.81, blank: 1.28 };
+/** Waves are squeezed to stay under this size, since the error in a deep pattern grows with it. */
+const DEEPEST = 6.72;
+/** Heights are scaled mostly by the blade's length, which shadows spoil less than its width. */
+const WIDTH_IN_SCALE = 0.132;
 
-export function describeKey(key: PosedKey): Description {
-	const frame = shiftFrame(frameBetween(key.neck, key.tip, COLUMNS_PER_BLADE), -BEHIND, 0);
-	const profile = profileOf(key.outline, frame, COLUMNS);
+/** Shares of the blade's length behind the neck, with the head's usual share of its full width there. */
+const HEAD_STATIONS = [
+	{ at: -0.08, usual: 0.42, weight: 1.03 },
+	{ at: 0.04, usual: 0.65, weight: 2.67 },
+	{ at: 0.1, usual: 0.78, weight: 2.67 },
+	{ at: 0.17, usual: 0.88, weight: 2.67 },
+	{ at: 0.26, usual: 0.95, weight: 2.67 },
+	{ at: 0.36, usual: 0.95, weight: 2.67 },
+];
+
+const [NECK, TIP, BEND] = [0.09, 0.01, 0.013];
+const NEAR_WARPS: Warp[] = [
+	[NECK, 0, 0],
+	[0, TIP, 0],
+	[NECK, TIP, BEND],
+	[NECK / 2, -TIP, 0],
+	[0, 0, BEND],
+];
+const bothWays = (warp: Warp, weight: number) =>
+	[1, -1].map((way) => ({ warp: warp.map((by) => way * by) as Warp, weight }));
+const NO_WARP: Warp = [0, 0, 0];
+const WARPS = [
+	{ warp: NO_WARP, weight: 1 },
+	...NEAR_WARPS.flatMap((warp) => bothWays(warp, 0.8)),
+	...bothWays([2 * NECK, 0, 0], 0.32),
+];
+
+/** Measures a key from each face that it may be showing, and under each small warp that it may have suffered. */
+export function describeKey({ neck, tip, outline, bladeWidth, cutsOnTop }: PosedKey): Description {
+	const profile = profileOf(outline, shiftFrame(frameBetween(neck, tip, BLADE), -BEHIND, 0), BEHIND + BLADE + 24);
 	const top = profile.top.map((y) => -y || 0);
 	const bottom = profile.bottom.map((y) => y || 0);
 	const widths = top.map((y, x) => y + bottom[x]);
-	const width = (key.bladeWidth / distance(key.neck, key.tip)) * COLUMNS_PER_BLADE;
-	const unit = width ** 0.5 * (COLUMNS_PER_BLADE / 4) ** (1 - 0.5);
-	const from = 0.16;
-	const to = 0.93;
-	const even = new Float32Array(SAMPLES).map((_, i) => Math.min(1, (Math.min(i, SAMPLES - 1 - i) + 0.5) / 4));
-	const edge = (heights: Float32Array, atNeck: number, atTip: number) => {
-		const values = new Float32Array(SAMPLES);
-		for (let i = 0; i < SAMPLES; i++) {
-			const t = from + ((to - from) * (i + 0.5)) / SAMPLES;
-			const x = BEHIND + COLUMNS_PER_BLADE * (t + atNeck * (1 - t) + atTip * t);
-			const k = x | 0;
-			const f = x - k;
-			values[i] =
-				((heights[k - 1] + heights[k]) * (1 - f) +
-					(heights[k + 1] + heights[k + 2]) * f +
-					heights[k] * f +
-					heights[k + 1] * (1 - f) +
-					heights[k] +
-					heights[k + 1] -
-					heights[k] * f * 0) /
-				(4 + 1) /
-				unit;
-		}
-		return values;
-	};
-	const waves = (values: Float32Array, count: number, scale: number) => {
-		const line = fitLine(values, even);
-		const keep = 0.5;
-		const mid = line.offset + (line.slope * (SAMPLES - 1)) / 2;
-		const rest = values.map((v, i) => (v - mid - (1 - keep) * line.slope * (i - (SAMPLES - 1) / 2)) * even[i]);
-		return WAVES.slice(0, count).map((wave, n) => {
-			let sum = 0;
-			for (let i = 0; i < SAMPLES; i++) sum += wave[i] * rest[i];
-			return (sum * scale * (n < 2 ? 1 : 1)) / (1 + (n / 14) ** 2);
+	const width = (bladeWidth / distance(neck, tip)) * BLADE;
+
+	const bit = findBit(widths, width);
+	if (bit) return { views: describeBit(cutsOnTop > 0.5 ? top : bottom, bit), shapeOnly: false };
+
+	const relief = Math.max(reliefOf(top), reliefOf(bottom)) / width;
+	const isCut = ramp(relief, RELIEF.faint, RELIEF.plain);
+	const unit = width ** WIDTH_IN_SCALE * (BLADE / 4) ** (1 - WIDTH_IN_SCALE);
+	const gain = (WEIGHTS.cuts * (isCut + (1 - isCut) * UNCUT.cuts)) / unit;
+	const blank = describeBlank(widths, isCut);
+	const [upper, lower] = [top, bottom].map((edge) => spanOf(floorsOf(edge)));
+
+	const faces = [
+		{ cuts: upper, back: lower, odds: cutsOnTop },
+		{ cuts: lower, back: upper, odds: 1 - cutsOnTop },
+	].filter(({ odds }) => odds > 0);
+	const views = faces.flatMap(({ cuts, back, odds }) => {
+		const backWaves = cutWaves(back, BACK_WAVES, NO_WARP).map((wave) => wave * gain * WEIGHTS.back);
+		return WARPS.map(({ warp, weight }) => {
+			const waves = cutWaves(cuts, CUT_WAVES, warp);
+			const squeezed = gain / Math.hypot(1, (gain * Math.hypot(...waves)) / DEEPEST);
+			const measures = Float64Array.from([...waves.map((wave) => wave * squeezed), ...backWaves, ...blank]);
+			return { measures, weight: weight * odds };
 		});
-	};
-	const gain = 30;
-	const stray = (heights: Float32Array) => {
-		const part = heights.subarray(BEHIND + 0.375 * COLUMNS_PER_BLADE, BEHIND + 0.875 * COLUMNS_PER_BLADE);
-		const line = fitLine(
-			part,
-			part.map(() => 1),
-		);
-		return mean(part.map((v, i) => Math.abs(v - line.offset - line.slope * i))) / width;
-	};
-	const relief = Math.max(stray(top), stray(bottom));
-	const head = HEAD_STATIONS.map((t) => {
-		const x = Math.round(BEHIND - t * COLUMNS_PER_BLADE);
-		return 2 * Math.log(clamp(mean(widths.subarray(x - 5, x + 6)) / width, 1, 8));
 	});
-	const views: View[] = [];
-	const sN = 0.015;
-	const sT = 0.012;
-	for (const [cuts, back, weight] of [
-		[top, bottom, key.cutsOnTop],
-		[bottom, top, 1 - key.cutsOnTop],
-	] as const) {
-		if (weight === 0) continue;
-		for (const atNeck of [-1, 0, 1])
-			for (const atTip of [-1, 0, 1]) {
-				const a = waves(edge(cuts, atNeck * sN, atTip * sT), CUT_WAVES, gain);
-				const b = waves(edge(back, atNeck * sN, atTip * sT), BACK_WAVES, gain * 0.5);
-				const size = Math.hypot(...a, ...b);
-				const shrink = (1 / Math.sqrt(1 + (size / 8) ** 2)) * (1 + (1 - 1) * ramp(relief, 0.01, 0.03));
-				const blade = widths.subarray(BEHIND + 32, BEHIND + 112);
-				views.push({
-					weight: weight * 0.7 ** (atNeck * atNeck + atTip * atTip),
-					measures: Float64Array.from([
-						...a.map((v) => v * shrink),
-						...b.map((v) => v * shrink),
-						...head,
-						5 * Math.log(mean(blade) / COLUMNS_PER_BLADE),
-						3 * Math.log(quantile(blade, 0.95) / mean(blade)),
-					]),
-				});
-			}
-	}
-	return { views, relief };
+	return { views, shapeOnly: relief < RELIEF.faint };
+}
+
+/** The front of the head and the key's proportions, each less its usual value so that weighting it moves it little. */
+function describeBlank(widths: Float32Array, isCut: number): number[] {
+	const widthOver = spanOf(widths);
+	const blade = Math.max(1, widthOver(0.3, 0.88));
+	const head = Math.max(blade, quantile(widths.subarray(BEHIND - 0.42 * BLADE, BEHIND), 0.9));
+	const shape = [
+		...HEAD_STATIONS.map(({ at, usual, weight }) => weight * (widthOver(-at - 0.03, -at + 0.03) / head - usual)),
+		WEIGHTS.headToBlade * (Math.log(head / blade) - 1.1),
+		WEIGHTS.headToLength * (Math.log(head / BLADE) + 0.25),
+		WEIGHTS.bladeToLength * (Math.log(blade / BLADE) + 1.35),
+	];
+	const weight = isCut + (1 - isCut) * UNCUT.blank;
+	return [
+		...shape.map((value) => value * weight),
+		WEIGHTS.isCut * isCut,
+		WEIGHTS.tip * (widthOver(0.9, 0.98) / blade - 0.7),
+	];
 }

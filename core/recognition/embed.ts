@@ -1,9 +1,14 @@
-import { MEASURES, type View } from "./describe";
 import { FINGERPRINT_LENGTH, hashOf, type Print } from "./fingerprint";
+import { MEASURES, type View } from "./measures";
 import { dot, orthogonalDirections } from "./numbers";
 
 const PHASES = FINGERPRINT_LENGTH / 2;
 const SEED = 20270106;
+/** Radians for each unit of distance between two keys' measures. */
+const PACE = 1.8;
+/** A quarter of the phases turn slowly, so that a poor photo of the right key still ranks it above other keys. */
+const SLOW = { count: 32, pace: 0.167 };
+
 let directions: Float64Array[] | undefined;
 
 /**
@@ -13,11 +18,10 @@ let directions: Float64Array[] | undefined;
 export function embed(views: View[]): Print {
 	directions ??= orthogonalDirections(PHASES, MEASURES, SEED);
 	const sums = new Float64Array(FINGERPRINT_LENGTH);
-	const base = 1 * Math.sqrt(MEASURES);
-	const low = 0.25;
+	const pace = PACE * Math.sqrt(MEASURES);
 	for (const { measures, weight } of views) {
 		for (let n = 0; n < PHASES; n++) {
-			const phase = n + (n < 32 ? low : 1) * base * dot(directions[n], measures);
+			const phase = n + (n < SLOW.count ? SLOW.pace : 1) * pace * dot(directions[n], measures);
 			sums[2 * n] += weight * Math.cos(phase);
 			sums[2 * n + 1] += weight * Math.sin(phase);
 		}

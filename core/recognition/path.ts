@@ -1,6 +1,6 @@
+import { APRON, type Band } from "./bands";
 import type { Evidence } from "./evidence";
 import type { Point } from "./geometry";
-import type { Band } from "./strip";
 
 /** The cheapest way along one side of the key to every cell of its band. */
 export interface Paths {
@@ -10,19 +10,22 @@ export interface Paths {
 }
 
 const UNREACHED = 1e9;
-export const FIRST_COLUMN = 3;
+/** What a step costs where there is no edge. A sure edge refunds 1, so a path gains by following one into a cut. */
+const TOLL = 0.85;
+const UPRIGHT_TOLL = TOLL + 0.1;
+/** The share of the refund that is lost by crossing an edge instead of running along it. */
+const CROSSING = 0.5;
 
+/** `area` is what a path gains for each cell of metal that it takes in, and loses for each of surface. */
 export function cheapestPaths(
 	{ edge, normalAlong, normalInward, metal }: Evidence,
 	{ rows, outer, inner }: Band,
-	fine: boolean,
+	area: number,
 ): Paths {
 	const costs = new Float32Array(edge.length).fill(UNREACHED);
 	const steps = new Int16Array(edge.length);
-	const toll = 0.7;
-	const area = fine ? 0.18 : 0.133;
-	const tollV = toll + 0.1;
-	for (let column = FIRST_COLUMN; column < outer.length - FIRST_COLUMN; column++) {
+	const [toll, uprightToll, crossing] = [TOLL, UPRIGHT_TOLL, CROSSING];
+	for (let column = APRON; column < outer.length - APRON; column++) {
 		const first = column * rows + outer[column];
 		const last = column * rows + inner[column];
 		let enclosed = 0;
@@ -30,10 +33,10 @@ export function cheapestPaths(
 			const here = area * metal[i];
 			enclosed += here;
 			const e = edge[i];
-			const slant = e * normalInward[i];
-			let best = costs[i - rows] + toll - e + e * normalAlong[i];
+			const slant = crossing * e * normalInward[i];
+			let best = costs[i - rows] + toll - e + crossing * e * normalAlong[i];
 			let step = rows;
-			const diagonal = 1.414 * (toll - 0.5 * e);
+			const diagonal = 1.414 * (toll - e + 0.5 * crossing * e);
 			const inwards = costs[i - rows - 1] + diagonal + 1.414 * slant;
 			const outwards = costs[i - rows + 1] + diagonal - 1.414 * slant;
 			if (inwards < best) {
@@ -44,14 +47,14 @@ export function cheapestPaths(
 				best = outwards;
 				step = rows - 1;
 			}
-			if (column === FIRST_COLUMN) best = step = 0;
+			if (column === APRON) best = step = 0;
 			best -= enclosed - 0.5 * here;
-			const climbing = costs[i + 1] + tollV - e * normalAlong[i];
+			const climbing = costs[i + 1] + uprightToll - e + crossing * e * (1 - normalAlong[i]);
 			costs[i] = climbing < best ? climbing : best;
 			steps[i] = climbing < best ? -1 : step;
 		}
 		for (let i = first + 1; i <= last; i++) {
-			const dropping = costs[i - 1] + tollV - edge[i] * normalAlong[i];
+			const dropping = costs[i - 1] + uprightToll - edge[i] + crossing * edge[i] * (1 - normalAlong[i]);
 			if (dropping >= costs[i] || steps[i - 1] === -1) continue;
 			costs[i] = dropping;
 			steps[i] = 1;
@@ -61,7 +64,7 @@ export function cheapestPaths(
 }
 
 /** The path that ends at the inner rim of `column`, from its start, as (column, row). */
-export function followPath({ steps }: Paths, { edge }: Evidence, { rows, inner }: Band, column: number): Point[] {
+export function followPath({ steps }: Paths, { rows, inner }: Band, column: number): Point[] {
 	const points: Point[] = [];
 	for (let i = column * rows + inner[column]; ; i -= steps[i]) {
 		points.push({ x: (i / rows) | 0, y: i % rows });

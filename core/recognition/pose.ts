@@ -4,9 +4,8 @@ import { longestRun, type Sketch } from "./sketch";
 
 /** A key in its standard pose: `neck` and `tip` are the landmarks that every photo of it is lined up by. */
 export interface PosedKey extends Sketch {
-	/** The blade's median width, and the head's greatest near the neck, in photo pixels. */
+	/** The blade's median width, in photo pixels. */
 	bladeWidth: number;
-	headWidth: number;
 	/** From 0 to 1, how certain it is that the cuts are on top when the tip points right. A half if both edges are alike. */
 	cutsOnTop: number;
 }
@@ -14,6 +13,16 @@ export interface PosedKey extends Sketch {
 const COLUMNS_PER_BLADE = 160;
 const BEHIND = 112;
 const COLUMNS = BEHIND + COLUMNS_PER_BLADE + 64;
+/** A head is at least this many blade widths across; beyond the second figure, its size does not move the neck. */
+const HEAD_WIDTHS = { least: 1.6, most: 4 };
+/** The neck lies between these shares of the way from the blade's width to the head's. */
+const NECK_RISE = { from: 0.35, to: 0.85 };
+/** The tip lies between these shares of the blade's width. */
+const TIP_WIDTH = { from: 0.3, to: 0.65 };
+/** The roughness of an edge that is really straight, in blade widths. */
+const LEAST_ROUGHNESS = 0.006;
+/** The logarithm of how much rougher one edge must be, for it to be the cut one beyond doubt. */
+const SURELY_ROUGHER = 1.22;
 
 /** Finds the blade's direction and landmarks on an outline, or nothing if it is not a blade with a head. */
 export function poseKey(sketch: Sketch): PosedKey | undefined {
@@ -31,15 +40,15 @@ function poseOnce({ outline, neck, tip }: Sketch): PosedKey | undefined {
 	const width = median(widths.subarray(BEHIND, end));
 	const [narrowFrom] = longestRun(
 		widths.subarray(0, end).map((value) => value || Infinity),
-		1.6 * width,
+		HEAD_WIDTHS.least * width,
 	);
 	const headWidth = quantile(widths.subarray(Math.max(0, Math.round(narrowFrom - 2.2 * width)), narrowFrom), 1);
-	if (!(headWidth > 1.6 * width)) return undefined;
+	if (!(headWidth > HEAD_WIDTHS.least * width)) return undefined;
 
 	// Each landmark is the mean of many crossings, which moves smoothly where a single one could jump.
-	const rise = Math.min(headWidth, 3 * width) - width;
-	const neckX = meanCrossing(widths, narrowFrom + 4, width + 0.45 * rise, width + 0.8 * rise);
-	const tipX = meanCrossing(widths, end + 1, 0.2 * width, 0.55 * width);
+	const rise = Math.min(headWidth, HEAD_WIDTHS.most * width) - width;
+	const neckX = meanCrossing(widths, narrowFrom + 4, width + NECK_RISE.from * rise, width + NECK_RISE.to * rise);
+	const tipX = meanCrossing(widths, end + 1, TIP_WIDTH.from * width, TIP_WIDTH.to * width);
 	const length = tipX - neckX;
 	if (!(length > 1.2 * width)) return undefined;
 
@@ -47,20 +56,17 @@ function poseOnce({ outline, neck, tip }: Sketch): PosedKey | undefined {
 	const to = Math.round(neckX + 0.88 * length);
 	const upper = straightEdge(top.subarray(from, to), width);
 	const lower = straightEdge(bottom.subarray(from, to), width);
-	const cutsOnTop = ramp(Math.log((upper.roughness + 0.006) / (lower.roughness + 0.006)), -0.6, 0.6);
+	const cutsOnTop = ramp(
+		Math.log((upper.roughness + LEAST_ROUGHNESS) / (lower.roughness + LEAST_ROUGHNESS)),
+		-SURELY_ROUGHER,
+		SURELY_ROUGHER,
+	);
 	const slope = cutsOnTop * lower.slope + (1 - cutsOnTop) * upper.slope;
 	const half = (to - from) / 2;
 	const middle = (upper.offset + lower.offset + (upper.slope + lower.slope) * half) / 2;
 	const along = (x: number): Point => toPhoto(frame, x, middle + slope * (x - from - half));
 	const unit = distance(neck, tip) / COLUMNS_PER_BLADE;
-	return {
-		outline,
-		neck: along(neckX),
-		tip: along(tipX),
-		bladeWidth: width * unit,
-		headWidth: headWidth * unit,
-		cutsOnTop,
-	};
+	return { outline, neck: along(neckX), tip: along(tipX), bladeWidth: width * unit, cutsOnTop };
 }
 
 const LEVELS = 9;
@@ -87,5 +93,8 @@ function straightEdge(edge: Float32Array, width: number): Line & { roughness: nu
 			strays().map((stray, x) => (Number.isNaN(edge[x]) ? 0 : 1 / (1 + (stray / tolerance) ** 2))),
 		);
 	}
-	return { ...line, roughness: mean(strays()) };
+	// Averaged over a short run, so that the ragged rim of a shadow does not pass for cuts.
+	const run = Math.round(0.2 * width) + 1;
+	const off = edge.map((y, x) => (y - line.offset - line.slope * x) / width || 0);
+	return { ...line, roughness: mean(off.subarray(run).map((_, x) => Math.abs(mean(off.subarray(x, x + run))))) };
 }

@@ -1,16 +1,13 @@
 import { describeKey } from "./describe";
 import { embed } from "./embed";
-import { findThings } from "./find";
+import { faultInDetail, faultInPlacing, type Refusal } from "./faults";
 import type { Print } from "./fingerprint";
 import type { Point } from "./geometry";
+import { guessKeys } from "./guess";
 import type { Pixels } from "./pixels";
 import { poseKey } from "./pose";
-import { findLimbs, sketchKey } from "./sketch";
-import { readSurface } from "./surface";
-import { coarse, fine, traceKey } from "./trace";
 import { makeThumbnail } from "./thumbnail";
-
-export type Refusal = "no-key" | "several-keys" | "cut-off" | "too-small" | "blurred" | "low-contrast";
+import { COARSE, FINE, traceKey } from "./trace";
 
 /**
  * Two points on the blade's centre line, in photo pixels. Turn and scale a photo to run from `shoulder` on the left to
@@ -26,7 +23,7 @@ export type Reading =
 	| {
 			ok: true;
 			print: Print;
-			/** The key's edge in photo pixels, a few hundred points at most. */
+			/** The key's edge in photo pixels: an open line from one side of the head, round the tip, to the other. */
 			outline: Point[];
 			pose: BladePose;
 			/** The outline shows no cuts, as on a dimple key or a blank, so a match says only that the shape is alike. */
@@ -34,26 +31,32 @@ export type Reading =
 	  }
 	| { ok: false; reason: Refusal };
 
+/** Fewer pixels across than this hold no key. */
+export const SMALLEST_PHOTO = 96;
+
+const refuse = (reason: Refusal): Reading => ({ ok: false, reason });
+
 /** Measures the one key in a photo. Awaits `pause` between stages, so that a screen can draw its progress. */
 export async function readKey(pixels: Pixels, pause?: (fractionDone: number) => Promise<void>): Promise<Reading> {
-	const thumbnail = makeThumbnail(pixels);
-	await pause?.(0.2);
-	const surface = readSurface(thumbnail);
-	await pause?.(0.4);
-	const things = findThings(thumbnail, surface);
-	await pause?.(0.6);
-	const [best] = things
-		.flatMap((thing) => findLimbs(thing).map((limb) => ({ thing, limb })))
-		.sort((a, b) => b.limb.merit - a.limb.merit);
-	await pause?.(0.7);
-	if (!best || !(best.limb.merit > 0)) return { ok: false, reason: "no-key" };
-	const sketch = sketchKey(best.thing, best.limb);
-	const rough = poseKey(traceKey(pixels, surface, sketch, coarse()));
-	const key = rough && poseKey(traceKey(pixels, surface, rough, fine()));
-	if (!key) return { ok: false, reason: "no-key" };
-	await pause?.(0.8);
-	const { views, relief } = describeKey(key);
-	await pause?.(0.9);
+	if (Math.min(pixels.width, pixels.height) < SMALLEST_PHOTO) return refuse("too-small");
+	const guesses = guessKeys(makeThumbnail(pixels));
+	const misplaced = faultInPlacing(guesses);
+	if (misplaced) return refuse(misplaced);
+	await pause?.(0.15);
+
+	const [{ surface, sketch, likeness }] = guesses;
+	const rough = poseKey(traceKey(pixels, surface, sketch, COARSE));
+	if (!rough) return refuse("no-key");
+	await pause?.(0.45);
+
+	const trace = traceKey(pixels, surface, rough, FINE);
+	const key = poseKey(trace);
+	if (!key) return refuse("no-key");
+	await pause?.(0.95);
+
+	const unclear = faultInDetail(pixels, key, trace.clarity, likeness);
+	if (unclear) return refuse(unclear);
+	const { views, shapeOnly } = describeKey(key);
 	const pose = { shoulder: key.neck, tip: key.tip, mirrored: key.cutsOnTop < 0.5 };
-	return { ok: true, print: embed(views), outline: key.outline, pose, shapeOnly: relief < 0.02 };
+	return { ok: true, print: embed(views), outline: key.outline, pose, shapeOnly };
 }

@@ -14,13 +14,15 @@ export interface Limb {
 	neck: Point;
 	tip: Point;
 	width: number;
-	/** How much it looks like a blade: its length, less whatever speaks against it. */
+	/** From 0 to 1: it is longer than wide, though no needle, and ends at something wider. */
 	merit: number;
 }
 
 const BEARINGS = 48;
+/** A limb ends where it grows this much wider than it usually is. */
+const STILL_NARROW = 1.75;
 
-/** The limbs of a thing, likeliest blade first. A coin has none; a key on a ring may have its tag as a second. */
+/** The limbs of a thing that could be a blade. A coin has none; a key on a ring may have its tag as a second. */
 export function findLimbs(thing: Thing): Limb[] {
 	const { points, centre, radius } = thing;
 	const reach = new Float32Array(BEARINGS);
@@ -41,7 +43,7 @@ export function findLimbs(thing: Thing): Limb[] {
 		.sort((a, b) => distance(b, centre) - distance(a, centre))
 		.slice(0, 4)
 		.map((end) => limbTo(thing, end))
-		.sort((a, b) => b.merit - a.merit);
+		.filter((limb) => limb.merit > 0);
 }
 
 /** Walks in from an end in rings, for as long as they stay narrow. */
@@ -60,7 +62,7 @@ function limbTo({ points, cell, centre, radius }: Thing, end: Point): Limb {
 		middles[ring] += dx * across.x + dy * across.y;
 	}
 	const usual = quantile(widths.subarray(0, Math.max(3, Math.round(rings - radius / cell))), 0.35);
-	const [from, to] = longestRun(widths, 1.75 * usual);
+	const [from, to] = longestRun(widths, STILL_NARROW * usual);
 	const weights = widths.map((width, ring) => (ring >= Math.max(from, usual * 0.7) && ring < to && width > 0 ? 1 : 0));
 	const { offset, slope } = fitLine(
 		middles.map((sum, ring) => sum / (widths[ring] || 1)),
@@ -73,8 +75,6 @@ function limbTo({ points, cell, centre, radius }: Thing, end: Point): Limb {
 		tip: toPhoto(frame, 0, offset),
 		width,
 		merit:
-			to *
-			cell *
 			ramp(to / usual, 1, 2.4) *
 			ramp(headWidth / usual, 1.5, 2.1) *
 			ramp(width / radius, 0.1, 0.3) *

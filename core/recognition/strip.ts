@@ -1,22 +1,8 @@
+import { APRON, type Band } from "./bands";
 import { emptyPlanes, LOG_OF_QUARTERS, type Planes } from "./colour";
-import { type Frame, toPhoto } from "./geometry";
+import { toPhoto } from "./geometry";
 import type { Pixels } from "./pixels";
 import { type Surface, surfaceAt } from "./surface";
-
-/** The rows, in each column of a frame, among which one side of the key is looked for. Rows count inwards. */
-export interface Band {
-	frame: Frame;
-	/** 1 if rows run with the frame's y (the upper side), −1 if against it (the lower side). */
-	inward: 1 | -1;
-	/** The frame's y at row 0. */
-	firstY: number;
-	rows: number;
-	outer: Int16Array;
-	inner: Int16Array;
-}
-
-/** Rows and columns sampled beyond a band, for the filters that look around a cell. */
-export const APRON = 3;
 
 /**
  * The photo within a band, less the colour of the bare surface, so that bare surface is near 0 in each plane.
@@ -38,7 +24,7 @@ export function sampleStrip({ width, height, data }: Pixels, surface: Surface, b
 	for (let column = 0; column < columns; column++) {
 		let from = rows;
 		let to = 0;
-		for (let near = column - APRON; near <= column + APRON; near++) {
+		for (let near = column < APRON ? 0 : column - APRON; near <= column + APRON && near < columns; near++) {
 			if (outer[near] < from) from = outer[near];
 			if (inner[near] > to) to = inner[near];
 		}

@@ -15,30 +15,36 @@ export interface Surface {
 	bare: number[];
 }
 
-export const CELLS_PER_BLOCK = 6;
+const CELLS_PER_BLOCK = 6;
+/** Gaps in an edge are closed by growing it this many cells. */
+export const SEAL = 2;
+/** An edge changes by this many times the surface's grain. */
+const EDGE_IN_GRAINS = 4.5;
+/** Grain that is allowed for on the smoothest surface. */
+const LEAST_GRAIN = { light: 0.0133, red: 0.0053, yellow: 0.008 };
 /** Turns a median absolute deviation into a standard deviation. */
 export const DEVIATION_PER_MEDIAN = 1.48;
 
 /**
  * The surface is whatever can be reached from the photo's border without crossing an edge. That takes in vignetting
- * and the phone's own shadow, which no fitted gradient would follow.
+ * and the phone's own shadow, which no fitted gradient would follow. A higher `firmness` takes more to stop it.
  */
-export function readSurface(thumbnail: Thumbnail): Surface {
-	const edges = findEdges(thumbnail);
-	const walls = grow(edges, 2);
+export function readSurface(thumbnail: Thumbnail, firmness = 1): Surface {
+	const edges = findEdges(thumbnail, firmness);
+	const walls = grow(edges, SEAL);
 	const bare = flood(walls, typicalBorder(thumbnail), 0, 1);
 	return { colours: blockColours(thumbnail, bare), block: CELLS_PER_BLOCK * thumbnail.cell, edges, bare };
 }
 
-function findEdges({ width, height, light, red, yellow }: Planes): Mask {
+function findEdges({ width, height, light, red, yellow }: Planes, firmness: number): Mask {
 	const weights = (stride: number) => [
-		grain(light, stride, 0.0133) ** -2,
-		grain(red, stride, 0.00533) ** -2,
-		grain(yellow, stride, 0.00533 * 1.5) ** -2,
+		grain(light, stride, LEAST_GRAIN.light) ** -2,
+		grain(red, stride, LEAST_GRAIN.red) ** -2,
+		grain(yellow, stride, LEAST_GRAIN.yellow) ** -2,
 	];
 	const [lightX, redX, yellowX] = weights(1);
 	const [lightY, redY, yellowY] = weights(width);
-	const limit = 4.5 ** 2;
+	const limit = (EDGE_IN_GRAINS * firmness) ** 2;
 	const cells = new Uint8Array(width * height);
 	for (let y = 1; y < height - 1; y++) {
 		for (let i = y * width + 1, end = i + width - 2; i < end; i++) {

@@ -1,4 +1,4 @@
-import { CHANNELS, emptyPlanes, LOG_OF_QUARTERS, type Planes } from "./colour";
+import { emptyPlanes, LOG_OF_QUARTERS, type Planes } from "./colour";
 import type { Pixels } from "./pixels";
 
 /** A small copy of the photo. One cell covers `cell` × `cell` pixels. */
@@ -33,10 +33,8 @@ export function makeThumbnail({ width, height, data }: Pixels): Thumbnail {
 			yellow[i] = 0.5 * (r + g) - b;
 		}
 	}
-	for (const channel of CHANNELS.slice(0, 1)) {
-		medianOfThree(planes[channel], rows, columns, columns, 1);
-		medianOfThree(planes[channel], columns, 1, rows, columns);
-	}
+	medianOfThree(light, rows, columns, columns, 1);
+	medianOfThree(light, columns, 1, rows, columns);
 	return { ...planes, cell };
 }
 
