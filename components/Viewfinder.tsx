@@ -1,6 +1,6 @@
 import { CameraView } from "expo-camera";
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useCallback, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Failure } from "@/core/failure";
 import { pickFromGallery } from "@/device/shot";
@@ -16,6 +16,9 @@ import { TextAction } from "./TextAction";
 import { SPACE } from "./theme";
 import { Words } from "./Words";
 
+// Android's processing would decode the whole sensor's image only to turn it, which shrinking does anyway.
+const SHOT = { quality: 0.95, shutterSound: false, skipProcessing: true };
+
 /** The camera and the gallery, for a bare Screen. `children` go under the hint. */
 export function Viewfinder({ shooting, children }: { shooting: Shooting; children?: ReactNode }) {
 	const { shoot, run, progress, error, torch, setTorch } = shooting;
@@ -24,9 +27,15 @@ export function Viewfinder({ shooting, children }: { shooting: Shooting; childre
 	const camera = useRef<CameraView>(null);
 	const [state, setState] = useState<"starting" | "ready" | "broken">("starting");
 
+	// A camera that comes back must start again: on Android, a shot asked of it too early is never answered.
+	const holdCamera = useCallback((view: CameraView | null) => {
+		camera.current = view;
+		if (!view) setState((was) => (was === "ready" ? "starting" : was));
+	}, []);
+
 	async function takePicture() {
 		try {
-			return (await camera.current?.takePictureAsync({ quality: 0.95, shutterSound: false })) ?? null;
+			return (await camera.current?.takePictureAsync(SHOT)) ?? null;
 		} catch (cause) {
 			throw new Failure("no-picture", "The camera took no photo. Try again.", { cause });
 		}
@@ -60,7 +69,7 @@ export function Viewfinder({ shooting, children }: { shooting: Shooting; childre
 			<View style={styles.camera}>
 				{access === "granted" && inFront && (
 					<CameraView
-						ref={camera}
+						ref={holdCamera}
 						facing="back"
 						enableTorch={torch}
 						animateShutter={false}

@@ -70,7 +70,7 @@ jest.mock("expo-camera", () => {
 		takePictureAsync: jest.fn(),
 	};
 	function CameraView({ ref, onCameraReady }) {
-		useImperativeHandle(ref, () => Camera);
+		useImperativeHandle(ref, () => Camera, []);
 		useEffect(() => void onCameraReady());
 		return null;
 	}

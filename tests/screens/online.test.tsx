@@ -1,0 +1,82 @@
+import { act, screen } from "@testing-library/react-native";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { useNetworkState } from "expo-network";
+import { File } from "expo-file-system";
+import { saveKey } from "@/core/library/edit-keys";
+import { measurePhoto } from "@/core/library/measure-photos";
+import { plans } from "@/stores/plan";
+import { usePreferences } from "@/stores/preferences";
+import { cachedShot, emptyLibrary, press, startApp } from "./app";
+import { nativeFetch, installPhoneFetch } from "./phone-fetch";
+
+jest.mock("expo-network", () => ({ useNetworkState: jest.fn() }));
+jest.mock("expo-constants", () => {
+	const actual = jest.requireActual("expo-constants");
+	const expoConfig = { extra: { analysisUrl: "https://keys.example" } };
+	return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
+const OFFER = /^Deeper analysis online/;
+const NodeResponse = Response;
+let keyId;
+
+beforeAll(async () => {
+	installPhoneFetch();
+	await plans.buy("plus");
+});
+
+beforeEach(async () => {
+	nativeFetch.mockReset();
+	useNetworkState.mockReturnValue({ isInternetReachable: true });
+	usePreferences.setState({ onlineAnalysis: true });
+
+	const library = await emptyLibrary();
+	const { uri, ...size } = cachedShot("k001-library");
+	const { photo } = await measurePhoto(library, { bytes: await new File(uri).bytes(), ...size }, async () => {});
+	keyId = library.newId();
+	const fields = { label: "Shed padlock", code: null, quantity: 1, tags: [], notes: null };
+	await saveKey(library, { id: keyId, ...fields, photos: [photo], primaryPhotoId: null });
+});
+
+/** Identifies a photo in which the phone finds no key. */
+async function reachDoubt() {
+	const shot = cachedShot("none-327");
+	const bytes = await new File(shot.uri).bytes();
+	launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets: [shot] });
+	startApp("/identify");
+	await press("Use gallery");
+	await screen.findByRole("button", { name: "Add as new key" });
+	return bytes;
+}
+
+test("the phone's own fetch carries the photo and the fingerprints, and the reply is shown", async () => {
+	nativeFetch.mockResolvedValue({ status: 200, text: JSON.stringify({ results: [{ keyId, score: 0.91 }] }) });
+	const jpeg = await reachDoubt();
+	await press(OFFER);
+	expect(await screen.findByRole("button", { name: "Shed padlock, 91%" })).toBeOnTheScreen();
+
+	const [[url, init, body]] = nativeFetch.mock.calls;
+	expect([url, init.method, init.redirect]).toEqual(["https://keys.example/analyze", "POST", "error"]);
+	const form = await new NodeResponse(Buffer.from(body), { headers: init.headers }).formData();
+	expect([...form.keys()]).toEqual(["version", "image", "fingerprints"]);
+	expect(Buffer.from(await form.get("image").arrayBuffer()).equals(jpeg)).toBe(true);
+	expect(JSON.parse(form.get("fingerprints"))).toEqual([{ keyId, fingerprint: expect.any(Array) }]);
+});
+
+test("a server that cannot be reached gives the fallback message", async () => {
+	nativeFetch.mockRejectedValue(new Error("Could not connect to the server."));
+	await reachDoubt();
+	await press(OFFER);
+	expect(await screen.findByText("Online analysis unavailable, showing on-device matches.")).toBeOnTheScreen();
+});
+
+test("offline the offer is disabled, and turned off in Settings it is gone", async () => {
+	useNetworkState.mockReturnValue({ isInternetReachable: false });
+	await reachDoubt();
+	expect(await screen.findByRole("button", { name: OFFER })).toBeDisabled();
+	expect(screen.getByText("Needs internet")).toBeOnTheScreen();
+
+	await act(async () => usePreferences.setState({ onlineAnalysis: false }));
+	expect(screen.queryByRole("button", { name: OFFER })).toBeNull();
+	expect(nativeFetch).not.toHaveBeenCalled();
+});
