@@ -49,7 +49,9 @@ export default function Capture() {
 			title={`Photo ${shot ? photoCount : photoCount + 1} of ${LIMITS.photos}`}
 			bare={!shot}
 			onBack={shot ? retake : leave}
-			action={!shot && photoCount > 0 && { icon: "check", label: "Continue", onPress: finish }}
+			action={
+				!shot && photoCount > 0 && shooting.progress === null && { icon: "check", label: "Continue", onPress: finish }
+			}
 			sheet={leaving && <DiscardSheet draftId={id} onStay={() => setLeaving(false)} />}
 		>
 			{shot ? (

@@ -53,6 +53,7 @@ test("acceptance check 2: a key with two photos is saved, found by its code and 
 	await expectAccessible(page);
 	await button(page, "Add another photo").click();
 	await choosePhoto(page, "k000-guided");
+	await expect(button(page, "Retake")).toBeVisible();
 	await button(page, "Continue").click();
 	await field(page, "Label").fill("Shed padlock");
 	await field(page, "Code").fill("A12");

@@ -34,6 +34,9 @@ export type Reading =
 /** Fewer pixels across than this hold no key. */
 export const SMALLEST_PHOTO = 96;
 
+/** The coarse trace errs in other places than the fine one, so a little of it steadies the print. */
+const ROUGH_SHARE = 0.25;
+
 const refuse = (reason: Refusal): Reading => ({ ok: false, reason });
 
 /** Measures the one key in a photo. Awaits `pause` between stages, so that a screen can draw its progress. */
@@ -57,6 +60,7 @@ export async function readKey(pixels: Pixels, pause?: (fractionDone: number) => 
 	const unclear = faultInDetail(pixels, key, trace.clarity, likeness);
 	if (unclear) return refuse(unclear);
 	const { views, shapeOnly } = describeKey(key);
+	const roughViews = describeKey(rough).views.map((view) => ({ ...view, weight: ROUGH_SHARE * view.weight }));
 	const pose = { shoulder: key.neck, tip: key.tip, mirrored: key.cutsOnTop < 0.5 };
-	return { ok: true, print: embed(views), outline: key.outline, pose, shapeOnly };
+	return { ok: true, print: embed([...views, ...roughViews]), outline: key.outline, pose, shapeOnly };
 }

@@ -20,7 +20,7 @@ export interface Pass extends Reach {
 
 /** Looks far from the sketch, which may hold a shadow or have lost a bright tooth. */
 export const COARSE: Pass = {
-	columnsPerBlade: 96,
+	columnsPerBlade: 80,
 	behind: 0.85,
 	ahead: 1.3,
 	outward: 0.7,
@@ -28,20 +28,20 @@ export const COARSE: Pass = {
 	alongHead: 1,
 	model: coarseModel,
 	faintest: -5,
-	area: 0.5,
+	area: 0.2,
 };
 
 /** About a tenth of a millimetre to a column. */
 export const FINE: Pass = {
-	columnsPerBlade: 220,
+	columnsPerBlade: 260,
 	behind: 0.48,
 	ahead: 1.13,
-	outward: 0.4,
-	inward: 0.35,
+	outward: 0.33,
+	inward: 0.4,
 	alongHead: 0.5,
 	model: fineModel,
 	faintest: -7.5,
-	area: 0.08,
+	area: 0.14,
 };
 
 export interface Trace extends Sketch {

@@ -32,6 +32,7 @@ export async function enterKey(page, { label, code, quantity, tags = [], notes, 
 	await button(page, "New key").click();
 	for (const [index, source] of photos.entries()) {
 		await choosePhoto(page, source);
+		await expect(button(page, "Retake")).toBeVisible();
 		await button(page, index < photos.length - 1 ? "Add another photo" : "Continue").click();
 	}
 	if (photos.length === 0) await button(page, "Continue without a photo").click();

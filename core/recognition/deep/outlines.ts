@@ -1,0 +1,59 @@
+import { LEAST_LIKENESS } from "@/core/recognition/faults";
+import { distance, frameBetween, toFrame, toPhoto } from "@/core/recognition/geometry";
+import { type Guess, guessKeys } from "@/core/recognition/guess";
+import type { Pixels } from "@/core/recognition/pixels";
+import { type PosedKey, poseKey } from "@/core/recognition/pose";
+import type { Sketch } from "@/core/recognition/sketch";
+import { makeThumbnail } from "@/core/recognition/thumbnail";
+import { COARSE, FINE, type Pass, traceKey } from "@/core/recognition/trace";
+
+const MOST_GUESSES = 3;
+/** Less plain than this, a trace has followed the table's grain. */
+const LEAST_CLARITY = 0.7;
+const WIDE: Pass = { ...COARSE, outward: 1.1 };
+/** Some lean to the sharpest edge, some to taking in all that could be metal; some see finer detail, some less noise. */
+const FINE_PASSES: Pass[] = [
+	FINE,
+	{ ...FINE, area: 0.02 },
+	{ ...FINE, area: 0.3, outward: 0.6 },
+	{ ...FINE, columnsPerBlade: 180, outward: 0.7, inward: 0.6 },
+	{ ...FINE, columnsPerBlade: 360 },
+];
+
+function distinct(guesses: Guess[]): Guess[] {
+	const kept: Guess[] = [];
+	for (const guess of guesses) {
+		const { neck, tip, width } = guess.limb;
+		const repeats = ({ limb }: Guess) =>
+			distance(limb.tip, tip) + distance(limb.neck, neck) + 2 * Math.abs(limb.width - width) < 0.5 * width;
+		if (guess.likeness >= LEAST_LIKENESS / 2 && !kept.some(repeats)) kept.push(guess);
+	}
+	return kept.slice(0, MOST_GUESSES);
+}
+
+/** The sketch with its blade widened, for when a side that is as bright as the table was left out of it. */
+function widened({ outline, neck, tip }: Sketch, width: number): Sketch {
+	const frame = frameBetween(neck, tip, distance(neck, tip));
+	const grown = outline
+		.map((point) => toFrame(frame, point))
+		.map(({ x, y }) => toPhoto(frame, x, y + Math.sign(y) * 0.35 * width));
+	return { outline: grown, neck, tip };
+}
+
+/** Every outline that the photo could be said to show, however doubtful. */
+export function outlinesOf(pixels: Pixels): PosedKey[] {
+	const thumbnail = makeThumbnail(pixels);
+	const guesses = distinct([...guessKeys(thumbnail).slice(0, 1), ...guessKeys(thumbnail, true)]);
+	return guesses.flatMap(({ sketch, surface, limb }, place) => {
+		function follow(from: Sketch | undefined, pass: Pass) {
+			const trace = from && traceKey(pixels, surface, from, pass);
+			return trace && trace.clarity >= LEAST_CLARITY ? poseKey(trace) : undefined;
+		}
+		const rough = follow(sketch, COARSE);
+		if (place > 0) return follow(rough, FINE) ?? [];
+		const generous = follow(follow(widened(sketch, limb.width), WIDE), COARSE);
+		return [...FINE_PASSES.map((pass) => follow(rough, pass)), follow(generous, FINE)].flatMap(
+			(outline) => outline ?? [],
+		);
+	});
+}
