@@ -35,7 +35,7 @@ function isSecondKey(other: Guess, first: Guess) {
 /** What can be told from where the key lies, before it is traced. */
 export function faultInPlacing([first, ...others]: Guess[]): Refusal | undefined {
 	if (!first || first.likeness < LEAST_LIKENESS) return "no-key";
-	if (others.some((other) => isSecondKey(other, first))) return "several-keys";
+	if (others.some((other) => other.mask === first.mask && isSecondKey(other, first))) return "several-keys";
 	if (first.leavesPhoto) return "cut-off";
 	return spanOf(first) < SHORTEST_BLADE ? "too-small" : undefined;
 }

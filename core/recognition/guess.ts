@@ -1,6 +1,7 @@
 import { findThings } from "./find";
 import { distance } from "./geometry";
 import { judgeSketch } from "./likeness";
+import type { Mask } from "./mask";
 import { enclosed, oddnessOf, standingOut } from "./oddness";
 import { findLimbs, type Limb, type Sketch, sketchKey } from "./sketch";
 import { readSurface, type Surface } from "./surface";
@@ -11,6 +12,7 @@ export interface Guess {
 	sketch: Sketch;
 	limb: Limb;
 	surface: Surface;
+	mask: Mask;
 	/** From 0 to 1. */
 	likeness: number;
 	leavesPhoto: boolean;
@@ -43,13 +45,14 @@ function guessOn(surface: Surface, thumbnail: Thumbnail, thorough: boolean): Gue
 	const oddness = oddnessOf(thumbnail, surface);
 	const guesses: Guess[] = [];
 	for (const least of MASKS) {
-		const things = findThings(least === "enclosed" ? enclosed(oddness) : standingOut(oddness, least), thumbnail.cell);
+		const mask = least === "enclosed" ? enclosed(oddness) : standingOut(oddness, least);
+		const things = findThings(mask, thumbnail.cell);
 		const [largest = []] = things.map((thing) => {
 			const found = findLimbs(thing).map((limb) => {
 				const sketch = sketchKey(thing, limb);
 				const verdict = judgeSketch(thing, limb, sketch, surface.edges);
 				const size = distance(limb.neck, limb.tip) ** SIZE_POWER;
-				return { sketch, limb, surface, ...verdict, rank: verdict.likeness * size * (least === 1 ? 1 : LATER_MASK) };
+				return { sketch, limb, surface, mask, ...verdict, rank: verdict.likeness * size * (least === 1 ? 1 : LATER_MASK) };
 			});
 			guesses.push(...found);
 			return found;

@@ -96,5 +96,7 @@ function straightEdge(edge: Float32Array, width: number): Line & { roughness: nu
 	// Averaged over a short run, so that the ragged rim of a shadow does not pass for cuts.
 	const run = Math.round(0.2 * width) + 1;
 	const off = edge.map((y, x) => (y - line.offset - line.slope * x) / width || 0);
-	return { ...line, roughness: mean(off.subarray(run).map((_, x) => Math.abs(mean(off.subarray(x, x + run))))) };
+	const strayed = off.subarray(run).map((_, x) => Math.abs(mean(off.subarray(x, x + run))));
+	// Not the mean: a straight edge whose trace dips into a groove for a while is still the straight one.
+	return { ...line, roughness: quantile(strayed, 0.6) };
 }

@@ -8,20 +8,21 @@ import { outlinesOf } from "./outlines";
 import { tiltsOf } from "./tilts";
 
 /** The best of dozens of tries flatters every key a little, so a try other than the phone's own gives this much up. */
-const HANDICAP = 0.01;
+const HANDICAP = 0.02;
 
-/** Scores each key by the likeliest reading of the photo: any of several outlines, under any of several tilts. */
+/** Ranks keys by the reading of the photo that fits one of them best: one of several outlines, under one of several tilts. */
 export async function rankDeeply(pixels: Pixels, library: (Print & { keyId: string })[]): Promise<Match[]> {
 	if (Math.min(pixels.width, pixels.height) < SMALLEST_PHOTO) return [];
 	const reading = await readKey(pixels);
 	// Whichever of several keys scored best would be named as if it were the only one.
 	if (!reading.ok && reading.reason === "several-keys") return [];
 
-	const matches = outlinesOf(pixels)
+	const rankings = outlinesOf(pixels)
 		.flatMap((outline) => [outline, ...tiltsOf(outline)])
-		.flatMap((key) => rankKeys(embed(describeKey(key).views), library, MATCH_SCORE + HANDICAP))
-		.map(({ keyId, score }) => ({ keyId, score: score - HANDICAP }))
-		.concat(reading.ok ? rankKeys(reading.print, library) : []);
-	const listed = new Set<string>();
-	return matches.sort((a, b) => b.score - a.score).filter(({ keyId }) => !listed.has(keyId) && listed.add(keyId));
+		.map((key) => rankKeys(embed(describeKey(key).views), library, MATCH_SCORE + HANDICAP))
+		.map((matches) => matches.map(({ keyId, score }) => ({ keyId, score: score - HANDICAP })));
+	// One reading scores every key. Were each key given its own best reading, near twins would all look sure.
+	const topScore = (matches: Match[]) => matches.at(0)?.score ?? 0;
+	const phones = reading.ok ? rankKeys(reading.print, library) : [];
+	return rankings.reduce((best, matches) => (topScore(matches) > topScore(best) ? matches : best), phones);
 }
