@@ -1,7 +1,7 @@
 import { createQueue } from "@/core/queue";
 import { FINGERPRINT_VERSION, type Print } from "@/core/recognition/fingerprint";
 import { type Connection, LIST } from "./connection";
-import { fingerprintFromBytes } from "./print-bytes";
+import { FINGERPRINT_AS_HEX, fingerprintFromHex } from "./print-bytes";
 
 export interface KeyPrint extends Print {
 	keyId: string;
@@ -22,13 +22,13 @@ export function createPrintIndex(connection: Connection) {
 		const found: KeyPrint[] = [];
 		for (let start = 0; start < keyIds.length; start += KEYS_PER_READ) {
 			const rows = await connection.read((sql) =>
-				sql.all<{ keyId: string; hash64: string; fingerprint: Uint8Array }>(
-					`SELECT key_id AS keyId, hash64, fingerprint FROM photos JOIN keys ON keys.id = key_id
+				sql.all<{ keyId: string; hash64: string; fingerprint: string }>(
+					`SELECT key_id AS keyId, hash64, ${FINGERPRINT_AS_HEX} FROM photos JOIN keys ON keys.id = key_id
 					WHERE key_id IN ${LIST} AND +deleted_at IS NULL AND +print_version = ? AND hash64 IS NOT NULL`,
 					[JSON.stringify(keyIds.slice(start, start + KEYS_PER_READ)), FINGERPRINT_VERSION],
 				),
 			);
-			for (const row of rows) found.push({ ...row, fingerprint: fingerprintFromBytes(row.fingerprint) });
+			for (const row of rows) found.push({ ...row, fingerprint: fingerprintFromHex(row.fingerprint) });
 		}
 		return found;
 	}
