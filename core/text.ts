@@ -45,3 +45,9 @@ export function dayOf(instant: string): string {
 export function momentOf(instant: string): string {
 	return `${dayOf(instant)}, ${new Date(instant).toTimeString().slice(0, 5)}`;
 }
+
+/** A file name with the local date in it, such as "keys-2027-01-06.csv". */
+export function datedName(stem: string, date: Date, extension: string): string {
+	const local = new Date(date.getTime() - date.getTimezoneOffset() * 60_000);
+	return `${stem}-${local.toISOString().slice(0, 10)}.${extension}`;
+}

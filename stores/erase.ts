@@ -4,6 +4,7 @@ import { eraseEverything } from "@/core/library/erase-everything";
 import type { Library } from "@/core/library/library";
 import { ENTITLEMENT_ITEM } from "@/core/plans/plans";
 import { clearCaches } from "@/device/caches";
+import { closeCsvJob } from "./csv-import";
 import { useDrafts } from "./draft";
 import { useFilter } from "./filter";
 import { lock } from "./lock";
@@ -15,6 +16,7 @@ const reset = <State>(store: StoreApi<State>) => store.setState(store.getInitial
 
 /** Leaves only the plan and the preferences. The PIN goes last, so that it guards whatever a failure leaves. */
 export async function deleteAllData(library: Library): Promise<void> {
+	closeCsvJob();
 	reset(useDrafts);
 	reset(useFilter);
 	reset(useUndo);

@@ -1,6 +1,7 @@
 import { Command } from "commander";
 import { messageOf } from "@/core/failure";
 import { addBackupCommands } from "./commands/backup";
+import { addCsvCommands } from "./commands/csv";
 import { addFingerprintCommand } from "./commands/fingerprint";
 import { addGainCommand } from "./commands/gain";
 import { addListCommand } from "./commands/list";
@@ -10,6 +11,7 @@ const program = new Command("keys")
 	.option("--library <DIR>", "the library's folder, made if absent");
 
 addBackupCommands(program);
+addCsvCommands(program);
 addListCommand(program);
 addFingerprintCommand(program);
 addGainCommand(program);

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod/mini";
 import type { FileStore, KeyValueStore } from "@/core/ports";
 import { TIMEOUTS_MIN } from "./rules";
 
@@ -7,7 +7,7 @@ const recordRule = z.object({
 	pinHash: z.string(),
 	biometrics: z.boolean(),
 	lockTimeoutMin: z.literal(TIMEOUTS_MIN),
-	failedAttempts: z.int().nonnegative(),
+	failedAttempts: z.int().check(z.nonnegative()),
 	/** On the steady clock, so that setting the date does nothing to a block. */
 	lockedUntil: z.number().nullable(),
 });

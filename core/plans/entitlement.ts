@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod/mini";
 import type { Purchase } from "./billing";
 import { PRODUCT_TIERS, TIERS } from "./tiers";
 

@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { AuditFormats } from "@/components/AuditFormats";
+import { AuditHistory } from "@/components/AuditHistory";
+import { AuditScope } from "@/components/AuditScope";
+import { Meter } from "@/components/Meter";
+import { Notice } from "@/components/Notice";
+import { Screen } from "@/components/Screen";
+import { TextAction } from "@/components/TextAction";
+import { Words } from "@/components/Words";
+import { describeTotals, readTotals } from "@/core/audit/audit";
+import type { AuditFormat } from "@/core/audit/history";
+import { messageOf } from "@/core/failure";
+import { useAuditExport } from "@/hooks/useAuditExport";
+import { useLibraryQuery } from "@/hooks/useLibrary";
+import { usePlan } from "@/hooks/usePlan";
+
+export default function AuditExport() {
+	const { pdfAudits } = usePlan();
+	const [tagIds, setTagIds] = useState<string[]>([]);
+	const [format, setFormat] = useState<AuditFormat>(pdfAudits ? "pdf" : "csv");
+	const totals = useLibraryQuery(["totals", tagIds], (library) => readTotals(library, tagIds), { keepShown: true });
+	const { start, cancel, busy, progress, error } = useAuditExport();
+
+	const isEmpty = totals.data?.keyCount === 0;
+	const whyEmpty = tagIds.length > 0 ? "No key has all of these tags." : "Add keys first.";
+	const planNote = format === "pdf" && !pdfAudits ? "Needs Plus or Pro" : undefined;
+	return (
+		<Screen title="Audit Export">
+			<AuditScope tagIds={tagIds} onChange={setTagIds} />
+			<AuditFormats format={format} onChange={setFormat} />
+			<Words aria-live="polite">{totals.data ? describeTotals(totals.data) : "Counting…"}</Words>
+			<TextAction disabled={isEmpty || busy} note={isEmpty ? whyEmpty : planNote} onPress={() => start(tagIds, format)}>
+				{`Export ${format.toUpperCase()}`}
+			</TextAction>
+			{busy && format === "pdf" && (
+				<>
+					<Meter label="Making the report" fraction={progress} />
+					<TextAction size="title" onPress={cancel}>
+						Cancel
+					</TextAction>
+				</>
+			)}
+			<Notice message={error ?? (totals.error && messageOf(totals.error))} />
+			<AuditHistory />
+		</Screen>
+	);
+}

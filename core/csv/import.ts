@@ -1,0 +1,65 @@
+import { withAutomaticBackup } from "@/core/backup/automatic";
+import type { Progress } from "@/core/backup/progress";
+import { recordTransfer } from "@/core/backup/transfers";
+import type { Transaction } from "@/core/library/connection";
+import type { Library } from "@/core/library/library";
+import { nextUpdatedAt } from "@/core/library/model";
+import { readTags } from "@/core/library/read-rows";
+import { createTagResolver } from "@/core/library/tags";
+import { addTags, eraseUnusedTags, putKeys } from "@/core/library/write-rows";
+import { csvFailure } from "./failure";
+import { readListedKeys } from "./listed-keys";
+import { type CsvPlan, passesLimit, planImport } from "./plan";
+import type { KeyList } from "./read";
+import { describeLimit } from "./wording";
+
+interface ImportOptions {
+	/** For the history. */
+	fileName: string;
+	keyLimit?: number;
+	/** Follows the automatic backup. */
+	progress?: Progress;
+}
+
+export const previewImport = async (library: Library, list: KeyList) =>
+	planImport(list, await library.read(readListedKeys));
+
+/** Imports the whole list or none of it, against the library as it is now, and returns what was done. */
+export async function importKeyList(library: Library, list: KeyList, options: ImportOptions): Promise<CsvPlan> {
+	const { fileName, keyLimit = Infinity, progress } = options;
+	const attempt = (mayWrite: (plan: CsvPlan) => boolean) =>
+		library.write(async (sql) => {
+			const plan = planImport(list, await readListedKeys(sql));
+			if (passesLimit(plan, keyLimit)) throw csvFailure("key-limit", describeLimit(plan, keyLimit));
+			if (mayWrite(plan)) await writePlan(sql, library, plan);
+			return plan;
+		});
+
+	// A backup reads the library, so it cannot run inside the transaction that finds it is needed.
+	let plan = await attempt(overwritesNothing);
+	if (!overwritesNothing(plan)) plan = await withAutomaticBackup(library, () => attempt(() => true), progress);
+	const keyCount = plan.added.length + plan.updated.length + plan.unchanged;
+	await recordTransfer(library, { direction: "import", format: "csv", fileName, keyCount });
+	return plan;
+}
+
+const overwritesNothing = (plan: CsvPlan) => plan.updated.length === 0;
+
+async function writePlan(sql: Transaction, library: Library, { added, updated }: CsvPlan) {
+	const now = library.now();
+	const createdAt = now.toISOString();
+	const resolver = createTagResolver(await readTags(sql), library.newId);
+	const keys = [
+		...added.map((fields) => ({
+			...fields,
+			id: library.newId(),
+			primaryPhotoId: null,
+			createdAt,
+			updatedAt: createdAt,
+		})),
+		...updated.map((key) => ({ ...key, updatedAt: nextUpdatedAt(key.updatedAt, now) })),
+	].map((key) => ({ ...key, tagIds: key.tags.map(resolver.idOf) }));
+	await addTags(sql, resolver.created);
+	await putKeys(sql, keys);
+	await eraseUnusedTags(sql);
+}
