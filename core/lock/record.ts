@@ -9,7 +9,7 @@ const recordRule = z.object({
 	lockTimeoutMin: z.literal(TIMEOUTS_MIN),
 	failedAttempts: z.int().check(z.nonnegative()),
 	/** On the steady clock, so that setting the date does nothing to a block. */
-	lockedUntil: z.number().nullable(),
+	lockedUntil: z.nullable(z.number()),
 });
 
 export type LockRecord = z.infer<typeof recordRule>;

@@ -7,7 +7,7 @@ export const entitlementRule = z.object({
 	tier: z.enum(TIERS),
 	source: z.enum(["none", "one_time", "legacy_subscription"]),
 	/** While the status is pending, the purchase that is awaited. */
-	purchaseId: z.string().nullable(),
+	purchaseId: z.nullable(z.string()),
 	validatedAt: z.string(),
 	status: z.enum(["active", "pending", "revoked"]),
 	legacySubscription: z.enum(["none", "active", "ended"]),
