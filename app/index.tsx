@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { BottomBar } from "@/components/BottomBar";
 import type { IconActionProps } from "@/components/IconAction";
+import { ImportBanner } from "@/components/ImportBanner";
 import { KeyGrid } from "@/components/KeyGrid";
 import { Screen } from "@/components/Screen";
 import { TextAction } from "@/components/TextAction";
@@ -20,7 +21,12 @@ const TOOLBAR: IconActionProps[] = [
 
 export default function Library() {
 	const isEmpty = useHasKeys() === false;
-	const reminders = <UnsavedDrafts />;
+	const reminders = (
+		<>
+			<ImportBanner />
+			<UnsavedDrafts />
+		</>
+	);
 	return (
 		<Screen
 			title="Library"

@@ -5,6 +5,7 @@ import type { Library } from "@/core/library/library";
 import { ENTITLEMENT_ITEM } from "@/core/plans/plans";
 import { clearCaches } from "@/device/caches";
 import { closeCsvJob } from "./csv-import";
+import { cancelBackupJob, useBackupJob } from "./backup-job";
 import { useDrafts } from "./draft";
 import { useFilter } from "./filter";
 import { lock } from "./lock";
@@ -17,6 +18,8 @@ const reset = <State>(store: StoreApi<State>) => store.setState(store.getInitial
 /** Leaves only the plan and the preferences. The PIN goes last, so that it guards whatever a failure leaves. */
 export async function deleteAllData(library: Library): Promise<void> {
 	closeCsvJob();
+	await cancelBackupJob();
+	reset(useBackupJob);
 	reset(useDrafts);
 	reset(useFilter);
 	reset(useUndo);

@@ -1,10 +1,12 @@
+import { MAX_SOURCE_MEGAPIXELS } from "@/core/library/jpeg";
+
 const MARKER = 0xff;
 const START = 0xd8;
 const END = 0xd9;
 const SCAN = 0xda;
 /** Baseline, extended and progressive: the frames that phones and browsers show. */
 const FRAMES = [0xc0, 0xc1, 0xc2];
-const MOST_PIXELS = 200e6;
+const MOST_PIXELS = MAX_SOURCE_MEGAPIXELS * 1e6;
 
 /** Whether the bytes run from a JPEG's start, through a frame of a sensible size, to its end. Nothing is decoded. */
 export function isWholeJpeg(bytes: Uint8Array): boolean {

@@ -52,7 +52,14 @@ function guessOn(surface: Surface, thumbnail: Thumbnail, thorough: boolean): Gue
 				const sketch = sketchKey(thing, limb);
 				const verdict = judgeSketch(thing, limb, sketch, surface.edges);
 				const size = distance(limb.neck, limb.tip) ** SIZE_POWER;
-				return { sketch, limb, surface, mask, ...verdict, rank: verdict.likeness * size * (least === 1 ? 1 : LATER_MASK) };
+				return {
+					sketch,
+					limb,
+					surface,
+					mask,
+					...verdict,
+					rank: verdict.likeness * size * (least === 1 ? 1 : LATER_MASK),
+				};
 			});
 			guesses.push(...found);
 			return found;
