@@ -8,7 +8,7 @@ import { outlinesOf } from "./outlines";
 import { tiltsOf } from "./tilts";
 
 /** The best of dozens of tries flatters every key a little, so a try other than the phone's own gives this much up. */
-const HANDICAP = 0.02;
+const HANDICAP = 0.035;
 
 /** Ranks keys by the reading of the photo that fits one of them best: one of several outlines, under one of several tilts. */
 export async function rankDeeply(pixels: Pixels, library: (Print & { keyId: string })[]): Promise<Match[]> {

@@ -1,0 +1,34 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { importBackup } from "@/core/backup/import-backup";
+import { targetIn, writeBackup } from "@/core/backup/write-backup";
+import { cipher } from "@/tools/node/cipher";
+
+export { listKeys } from "@/tools/commands/list";
+
+export const samplePath = (name) => join(__dirname, "../fixtures/backups", `${name}.zip`);
+export const sample = (name) => readFileSync(samplePath(name));
+
+/** The least that passes for a whole JPEG, different for each number. */
+export const tinyJpeg = (number) => Uint8Array.of(255, 216, 255, 192, 0, 7, 8, 0, 3, 0, 4, 255, 218, number >> 7, number & 127, 255, 217);
+
+export const sourceOf = (bytes) => ({
+	name: "backup.zip",
+	size: bytes.length,
+	read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
+	close: async () => undefined,
+});
+
+export const importBytes = (library, bytes, mode = "merge", { password, ...answers } = {}) =>
+	importBackup(library, sourceOf(bytes), cipher, {
+		askPassword: async () => password,
+		confirmMissingPhotos: (labels) => Promise.reject(new Error(`Missing: ${labels}`)),
+		chooseMode: async () => mode,
+		...answers,
+	});
+
+export async function exportBytes(library, { password, ...options } = {}) {
+	const secret = password && { cipher, password };
+	await writeBackup(library, targetIn(library.files, "temporary/out.zip"), { secret, ...options });
+	return library.files.read("temporary/out.zip");
+}
