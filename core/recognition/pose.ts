@@ -87,7 +87,7 @@ function meanCrossing(widths: Float32Array, start: number, low: number, high: nu
 function straightEdge(edge: Float32Array, width: number): Line & { roughness: number } {
 	let line = { offset: median(edge), slope: 0 };
 	const strays = () => edge.map((y, x) => Math.abs(y - line.offset - line.slope * x) / width || 0);
-	for (const tolerance of [0.2, 0.08, 0.04, 0.03]) {
+	for (const tolerance of [0.05, 0.03, 0.02, 0.015]) {
 		line = fitLine(
 			edge,
 			strays().map((stray, x) => (Number.isNaN(edge[x]) ? 0 : 1 / (1 + (stray / tolerance) ** 2))),
