@@ -12,7 +12,8 @@ export interface Paths {
 const UNREACHED = 1e9;
 /** What a step costs where there is no edge. A sure edge refunds 1, so a path gains by following one into a cut. */
 const TOLL = 0.85;
-const UPRIGHT_TOLL = TOLL + 0.1;
+/** Cuts slope. Dearer upright steps keep a path from dropping into a groove and climbing out again. */
+const UPRIGHT_TOLL = TOLL + 0.4;
 /** The share of the refund that is lost by crossing an edge instead of running along it. */
 const CROSSING = 0.5;
 

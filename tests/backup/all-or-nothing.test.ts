@@ -25,12 +25,19 @@ function copyOf(folder) {
 function watched(onWrite) {
 	const guard = (part, ...names) => ({
 		...part,
-		...Object.fromEntries(names.map((name) => [name, async (...values) => (values[0] !== "ROLLBACK" && onWrite(), part[name](...values))])),
+		...Object.fromEntries(
+			names.map((name) => [name, async (...values) => (values[0] !== "ROLLBACK" && onWrite(), part[name](...values))]),
+		),
 	});
 	const adapt = ({ database, files, storage }) => ({
 		database: guard(database, "exec", "run"),
 		storage: guard(storage, "setItem"),
-		files: guard({ ...files, openSink: async (path) => guard(await files.openSink(path), "write") }, "write", "remove", "openSink"),
+		files: guard(
+			{ ...files, openSink: async (path) => guard(await files.openSink(path), "write") },
+			"write",
+			"remove",
+			"openSink",
+		),
 	});
 	return openTestLibrary({ folder: copyOf(original), adapt });
 }
@@ -56,22 +63,25 @@ describe.each(["merge", "replace"])("%s", (mode) => {
 		return after;
 	}
 
-	test.each(["once", "for good"])("with each write in turn failing %s, the library is the old one or the new one", async (how) => {
-		let writes = 0;
-		const after = await rehearse(() => writes++);
-		expect(writes).toBeGreaterThan(25);
-		for (let failing = 0; failing < writes; failing++) {
-			let left = Infinity;
-			const library = await watched(() => {
-				if (how === "once" ? left-- === 0 : left-- <= 0) throw new Error("ENOSPC: no space left on device");
-			});
-			left = failing;
-			const outcome = await run(library).then(() => "done", messageOf);
-			expect(["done", "Not enough storage."]).toContain(outcome);
-			await library.close();
-			expect(await keysAfterRestart(library.folder)).toEqual(outcome === "done" ? after : before);
-		}
-	});
+	test.each(["once", "for good"])(
+		"with each write in turn failing %s, the library is the old one or the new one",
+		async (how) => {
+			let writes = 0;
+			const after = await rehearse(() => writes++);
+			expect(writes).toBeGreaterThan(25);
+			for (let failing = 0; failing < writes; failing++) {
+				let left = Infinity;
+				const library = await watched(() => {
+					if (how === "once" ? left-- === 0 : left-- <= 0) throw new Error("ENOSPC: no space left on device");
+				});
+				left = failing;
+				const outcome = await run(library).then(() => "done", messageOf);
+				expect(["done", "Not enough storage."]).toContain(outcome);
+				await library.close();
+				expect(await keysAfterRestart(library.folder)).toEqual(outcome === "done" ? after : before);
+			}
+		},
+	);
 
 	test("killed before any one write, the library is the old one or the new one", async () => {
 		const moments = [];
@@ -98,7 +108,9 @@ describe.each(["merge", "replace"])("%s", (mode) => {
 
 test("a key edited during the preview is in the automatic backup that Replace makes", async () => {
 	const library = await watched(() => undefined);
-	await importBytes(library, sample("plain"), "replace", { chooseMode: () => addKey(library, { label: "Late" }).then(() => "replace") });
+	await importBytes(library, sample("plain"), "replace", {
+		chooseMode: () => addKey(library, { label: "Late" }).then(() => "replace"),
+	});
 	const [name] = await library.files.list("backups/automatic");
 	await importBytes(library, await library.files.read(`backups/automatic/${name}`), "replace");
 	expect((await listKeys(library)).map((key) => key.label)).toContain("Late");

@@ -14,7 +14,10 @@ test("a library goes out with a password and comes into another folder the same"
 	const [first, second, file] = ["new/first", "second", "out.zip"].map((name) => join(folder, name));
 	expect(keys(first, ["import", samplePath("plain"), "--mode", "merge"]).stdout).toContain("3 added");
 	expect(keys(first, ["export", file], "secret").status).toBe(0);
-	expect(keys(second, ["import", file, "--mode", "replace"], "wrong")).toMatchObject({ status: 1, stderr: "Wrong password.\n" });
+	expect(keys(second, ["import", file, "--mode", "replace"], "wrong")).toMatchObject({
+		status: 1,
+		stderr: "Wrong password.\n",
+	});
 	expect(keys(second, ["import", file, "--mode", "replace"], "secret").status).toBe(0);
 
 	const listed = JSON.parse(keys(second, ["list"]).stdout);

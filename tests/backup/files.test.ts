@@ -23,7 +23,8 @@ test("a plain backup gives its keys, with their photos byte for byte and waiting
 	const keys = await listKeys(library);
 	expect(keys.map((key) => key.label).sort()).toEqual(data.keys.map((key) => key.label).sort());
 	expect(keys.map((key) => key.photos.length)).toEqual([1, 1, 1]);
-	for (const photo of keys.flatMap((key) => key.photos)) expect(photo.sha256).toBe(sha256(entries.get(`photos/${photo.id}.jpg`)));
+	for (const photo of keys.flatMap((key) => key.photos))
+		expect(photo.sha256).toBe(sha256(entries.get(`photos/${photo.id}.jpg`)));
 	expect(await countWaitingPhotos(library)).toBe(3);
 });
 
@@ -32,8 +33,14 @@ test.each([
 	["protected, with the accent typed apart", () => sample("protected"), "cle\u0301 42"],
 	["zipped again on a Mac", () => sample("rezipped")],
 	["with 64-bit records", () => sample("zip64")],
-	["deflated and streamed", () => rewritten(sample("plain"), () => 0, { compression: "DEFLATE", streamFiles: true, comment: "PK" })],
-	["with unknown entries and fields", () => rewritten(sample("plain"), ({ data, entries }) => (entries.set("../../x", "x"), (data.keys[0].extra = 1)))],
+	[
+		"deflated and streamed",
+		() => rewritten(sample("plain"), () => 0, { compression: "DEFLATE", streamFiles: true, comment: "PK" }),
+	],
+	[
+		"with unknown entries and fields",
+		() => rewritten(sample("plain"), ({ data, entries }) => (entries.set("../../x", "x"), (data.keys[0].extra = 1))),
+	],
 ])("the same backup, %s, gives the same library", async (_, bytes, password) => {
 	const expected = await listKeys(await libraryFrom(sample("plain")));
 	expect(await listKeys(await libraryFrom(await bytes(), { password }))).toEqual(expected);
@@ -56,7 +63,14 @@ test("only the last three automatic backups stay", async () => {
 });
 
 const changed = (change) => () => rewritten(sample("plain"), change);
-const costly = (kdf) => changed(({ manifest }) => Object.assign(manifest, { encrypted: true, keyCheck: "A".repeat(22) + "==", kdf: { name: "scrypt", N: 2, r: 8, p: 1, salt: "A".repeat(22) + "==", ...kdf } }));
+const costly = (kdf) =>
+	changed(({ manifest }) =>
+		Object.assign(manifest, {
+			encrypted: true,
+			keyCheck: "A".repeat(22) + "==",
+			kdf: { name: "scrypt", N: 2, r: 8, p: 1, salt: "A".repeat(22) + "==", ...kdf },
+		}),
+	);
 
 test.each([
 	["a newer version", () => sample("newer-version"), "Backup made by a newer version."],
@@ -107,14 +121,19 @@ test("Merge brings back a key deleted here, and mends a photo file that was lost
 	expect(await listKeys(library)).toEqual(before);
 });
 
-test.each([undefined, "pässword "])("an independent reader opens what is written with the password %j", async (password) => {
-	const bytes = await exportBytes(await libraryFrom(sample("plain")), { password });
-	const [ours, theirs] = [await readIndependently(bytes, password), await readIndependently(sample("plain"))];
-	expect(ours.manifest).toMatchObject({ schemaVersion: 1, keyCount: 3, encrypted: Boolean(password) });
-	for (const { id, label, quantity } of theirs.data.keys) expect(ours.data.keys).toContainEqual(expect.objectContaining({ id, label, quantity }));
-	for (const { id } of theirs.data.photos) expect(sha256(ours.entries.get(`photos/${id}.jpg`))).toBe(sha256(theirs.entries.get(`photos/${id}.jpg`)));
-	expect(["Shed padlock", "\xff\xd8\xff\xdb", "JFIF"].some((text) => bytes.includes(text, "latin1"))).toBe(!password);
-});
+test.each([undefined, "pässword "])(
+	"an independent reader opens what is written with the password %j",
+	async (password) => {
+		const bytes = await exportBytes(await libraryFrom(sample("plain")), { password });
+		const [ours, theirs] = [await readIndependently(bytes, password), await readIndependently(sample("plain"))];
+		expect(ours.manifest).toMatchObject({ schemaVersion: 1, keyCount: 3, encrypted: Boolean(password) });
+		for (const { id, label, quantity } of theirs.data.keys)
+			expect(ours.data.keys).toContainEqual(expect.objectContaining({ id, label, quantity }));
+		for (const { id } of theirs.data.photos)
+			expect(sha256(ours.entries.get(`photos/${id}.jpg`))).toBe(sha256(theirs.entries.get(`photos/${id}.jpg`)));
+		expect(["Shed padlock", "\xff\xd8\xff\xdb", "JFIF"].some((text) => bytes.includes(text, "latin1"))).toBe(!password);
+	},
+);
 
 test("a backup is a snapshot, whatever is deleted while it is written", async () => {
 	const library = await libraryFrom(sample("plain"));
@@ -127,8 +146,13 @@ test("a backup is a snapshot, whatever is deleted while it is written", async ()
 });
 
 test("a backup that does not read back is not offered", async () => {
-	const spoil = (sink) => ({ ...sink, write: (bytes) => sink.write(bytes.length > 20_000 ? bytes.map((byte, at) => (at === 9999 ? ~byte : byte)) : bytes) });
-	const library = await openTestLibrary({ adapt: ({ files }) => ({ files: { ...files, openSink: (path) => files.openSink(path).then(spoil) } }) });
+	const spoil = (sink) => ({
+		...sink,
+		write: (bytes) => sink.write(bytes.length > 20_000 ? bytes.map((byte, at) => (at === 9999 ? ~byte : byte)) : bytes),
+	});
+	const library = await openTestLibrary({
+		adapt: ({ files }) => ({ files: { ...files, openSink: (path) => files.openSink(path).then(spoil) } }),
+	});
 	await importBytes(library, sample("plain"));
 	await expect(exportBytes(library)).rejects.toMatchObject({ kind: "unverified" });
 });

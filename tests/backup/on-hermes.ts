@@ -6,7 +6,10 @@ import { readDirectory } from "@/core/backup/zip-directory";
 import { readEntry } from "@/core/backup/zip-entry";
 import { createZipWriter } from "@/core/backup/zip-writer";
 
-const sourceOf = (bytes) => ({ size: bytes.length, read: async (offset, length) => bytes.slice(offset, offset + length) });
+const sourceOf = (bytes) => ({
+	size: bytes.length,
+	read: async (offset, length) => bytes.slice(offset, offset + length),
+});
 
 /** Opens a backup, plans its merge, and writes its entries into a new zip. */
 async function copy(source) {
@@ -18,7 +21,8 @@ async function copy(source) {
 		const [bare] = /\b(manifest|data)\.json$/.exec(name) ?? [];
 		if (bare && !name.startsWith("__MACOSX")) await zip.add(bare, await readEntry(source, entry));
 	}
-	for (const { id } of contents.keys.flatMap((key) => key.photos)) await zip.add(photoEntryName(id), await readPhoto(id));
+	for (const { id } of contents.keys.flatMap((key) => key.photos))
+		await zip.add(photoEntryName(id), await readPhoto(id));
 	await zip.finish();
 	return { counts, labels: contents.keys.map((key) => key.label), written };
 }

@@ -18,7 +18,13 @@ const keysOf = (device) =>
 		fc.record({
 			number: fc.nat(5),
 			fields: fc
-				.record({ label: text(10), code: fc.option(text(5)), quantity: fc.nat(999), notes: fc.option(text(30)), tags: fc.subarray(["a", "b;c", "é"]) })
+				.record({
+					label: text(10),
+					code: fc.option(text(5)),
+					quantity: fc.nat(999),
+					notes: fc.option(text(30)),
+					tags: fc.subarray(["a", "b;c", "é"]),
+				})
 				.map((fields) => keyFieldsRule.safeParse(fields).data)
 				.filter(Boolean),
 			photos: fc.shuffledSubarray([0, 1, 2, 3, 4, 5], { maxLength: 4 }),
@@ -35,11 +41,22 @@ async function libraryOf(keys) {
 		const photos = [];
 		for (const slot of slots) {
 			const fingerprint = Float32Array.from({ length: 256 }, (_, at) => Math.sin(at * (slot + 1)));
-			const measured = slot % 2 ? { print: { fingerprint, hash64: hashOf(fingerprint) }, printVersion: FINGERPRINT_VERSION } : {};
-			photos.push(await stagePhoto(library, tinyJpeg(6 * number + slot), { id: `photo-${number}-${slot}`, ...measured }));
+			const measured =
+				slot % 2 ? { print: { fingerprint, hash64: hashOf(fingerprint) }, printVersion: FINGERPRINT_VERSION } : {};
+			photos.push(
+				await stagePhoto(library, tinyJpeg(6 * number + slot), { id: `photo-${number}-${slot}`, ...measured }),
+			);
 		}
 		const tagIds = fields.tags.map(resolver.idOf);
-		entries.push({ ...fields, id: `key-${number}`, tagIds, photos, primaryPhotoId: photos.at(-1)?.id ?? null, createdAt: time, updatedAt: time });
+		entries.push({
+			...fields,
+			id: `key-${number}`,
+			tagIds,
+			photos,
+			primaryPhotoId: photos.at(-1)?.id ?? null,
+			createdAt: time,
+			updatedAt: time,
+		});
 	}
 	await library.write((sql) => addTags(sql, resolver.created).then(() => putEntries(sql, entries)));
 	return library;
@@ -81,7 +98,12 @@ test("merging twice equals merging once, and two devices that swap backups agree
 	));
 
 test("a mutated archive is refused with a message or imported whole, never in part", async () => {
-	const source = await libraryOf(fc.sample(keysOf(0).filter((keys) => keys.length > 3), { seed: 1 })[0]);
+	const source = await libraryOf(
+		fc.sample(
+			keysOf(0).filter((keys) => keys.length > 3),
+			{ seed: 1 },
+		)[0],
+	);
 	const whole = await listKeys(source);
 	const stored = await exportBytes(source);
 	const archives = [stored, await rewritten(stored, () => 0, { compression: "DEFLATE" })];
@@ -93,11 +115,17 @@ test("a mutated archive is refused with a message or imported whole, never in pa
 	async function holds(archive, edits, cut) {
 		const bytes = Buffer.from(archive);
 		for (const [at, value] of edits) bytes[bytes.length - 1 - (at % bytes.length)] = value;
-		const error = await importBytes(library, bytes.subarray(0, cut), "merge", { confirmMissingPhotos }).then(() => null, (thrown) => thrown);
+		const error = await importBytes(library, bytes.subarray(0, cut), "merge", { confirmMissingPhotos }).then(
+			() => null,
+			(thrown) => thrown,
+		);
 		expect(await listKeys(library)).toEqual(error ? [] : whole);
 		if (error) expect(error).toBeInstanceOf(Failure);
 		else await importBytes(library, nothing, "replace");
 	}
 	const cut = fc.oneof({ weight: 9, arbitrary: fc.constant(undefined) }, fc.nat(stored.length));
-	await fc.assert(fc.asyncProperty(fc.constantFrom(...archives), fc.array(edit, { minLength: 1, maxLength: 4 }), cut, holds), { seed: 4, numRuns: 250 });
+	await fc.assert(
+		fc.asyncProperty(fc.constantFrom(...archives), fc.array(edit, { minLength: 1, maxLength: 4 }), cut, holds),
+		{ seed: 4, numRuns: 250 },
+	);
 });

@@ -10,7 +10,8 @@ export const samplePath = (name) => join(__dirname, "../fixtures/backups", `${na
 export const sample = (name) => readFileSync(samplePath(name));
 
 /** The least that passes for a whole JPEG, different for each number. */
-export const tinyJpeg = (number) => Uint8Array.of(255, 216, 255, 192, 0, 7, 8, 0, 3, 0, 4, 255, 218, number >> 7, number & 127, 255, 217);
+export const tinyJpeg = (number) =>
+	Uint8Array.of(255, 216, 255, 192, 0, 7, 8, 0, 3, 0, 4, 255, 218, number >> 7, number & 127, 255, 217);
 
 export const sourceOf = (bytes) => ({
 	name: "backup.zip",

@@ -1,0 +1,46 @@
+import { DUPLICATE_SCORE, rankKeys, scorePrints, SURE_SCORE } from "@/core/recognition/score";
+import { NAMES, read, readAltered } from "./support";
+
+const DIMPLE_KEYS = ["k094", "k096"];
+const cutKeys = (tier) => NAMES.filter((name) => name.endsWith(tier) && !DIMPLE_KEYS.includes(name.slice(0, 4)));
+let library;
+
+beforeAll(async () => {
+	library = [];
+	for (const name of cutKeys("library")) library.push({ ...(await read(name)).print, keyId: name.slice(0, 4) });
+});
+
+function expectSureOf(name, { print }) {
+	const sure = rankKeys(print, library, SURE_SCORE).map((match) => match.keyId);
+	expect(sure).toEqual([name.slice(0, 4)]);
+}
+
+test.each([...cutKeys("guided"), ...cutKeys("ring")])("%s is named, and no other key is", async (name) =>
+	expectSureOf(name, await read(name)),
+);
+
+test.each(cutKeys("casual"))("%s ranks its key first", async (name) => {
+	const [first, ...others] = rankKeys((await read(name)).print, library);
+	expect(first.keyId).toBe(name.slice(0, 4));
+	expect(others.filter((match) => match.score >= SURE_SCORE)).toEqual([]);
+});
+
+test("no two keys pass for duplicates, not even two that differ at one cut", () => {
+	for (const key of library)
+		expect(library.filter((other) => scorePrints(key, other) >= DUPLICATE_SCORE)).toEqual([key]);
+});
+
+describe.each(["k002-guided", "k026-guided", "k090-guided"])("%s", (name) => {
+	test.each([
+		["in portrait", (image) => image.rotate(90)],
+		["upside down", (image) => image.rotate(180)],
+		["from its other face", (image) => image.flip()],
+		["smaller and darker", (image) => image.resize(800).linear(0.6, 0)],
+	])("is named %s", async (_, change) => expectSureOf(name, await readAltered(name, change)));
+});
+
+test("only a key whose outline shows no cuts is said to match by shape", async () => {
+	const names = ["k094-library", "k096-guided", "k000-library", "k090-library"];
+	const readings = await Promise.all(names.map(read));
+	expect(readings.map((reading) => reading.shapeOnly)).toEqual([true, true, false, false]);
+});
