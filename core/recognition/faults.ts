@@ -1,7 +1,9 @@
+import { CHANNELS } from "./colour";
 import { distance, frameBetween, toPhoto } from "./geometry";
-import type { Guess } from "./guess";
+import { type Guess, guessKeys } from "./guess";
 import type { Pixels } from "./pixels";
 import type { PosedKey } from "./pose";
+import type { Thumbnail } from "./thumbnail";
 
 export type Refusal = "no-key" | "several-keys" | "cut-off" | "too-small" | "blurred" | "low-contrast";
 
@@ -16,6 +18,7 @@ const RIVAL = { likeness: 0.5, size: 0.6 };
 const LEAST_SHARPNESS = 0.1;
 /** Levels out of 255. */
 const LEAST_CONTRAST = 1.5;
+const FAINT_GAIN = 6;
 const LEAST_CLARITY = 0.78;
 
 const spanOf = ({ limb }: Guess) => distance(limb.neck, limb.tip);
@@ -32,9 +35,14 @@ function isSecondKey(other: Guess, first: Guess) {
 	);
 }
 
+function showsFaintKey(thumbnail: Thumbnail) {
+	const stronger = CHANNELS.map((channel) => [channel, thumbnail[channel].map((value) => value * FAINT_GAIN)]);
+	return guessKeys({ ...thumbnail, ...Object.fromEntries(stronger) })[0]?.likeness > DOUBTFUL_LIKENESS;
+}
+
 /** What can be told from where the key lies, before it is traced. */
-export function faultInPlacing([first, ...others]: Guess[]): Refusal | undefined {
-	if (!first || first.likeness < LEAST_LIKENESS) return "no-key";
+export function faultInPlacing([first, ...others]: Guess[], thumbnail: Thumbnail): Refusal | undefined {
+	if (!first || first.likeness < LEAST_LIKENESS) return showsFaintKey(thumbnail) ? "low-contrast" : "no-key";
 	if (others.some((other) => other.mask === first.mask && isSecondKey(other, first))) return "several-keys";
 	if (first.leavesPhoto) return "cut-off";
 	return spanOf(first) < SHORTEST_BLADE ? "too-small" : undefined;
@@ -71,6 +79,8 @@ function crossSections({ width, height, data }: Pixels, { neck, tip, bladeWidth 
 /** What shows only once the key has been traced. */
 export function faultInDetail(pixels: Pixels, key: PosedKey, clarity: number, likeness: number): Refusal | undefined {
 	if (clarity < LEAST_CLARITY && likeness < DOUBTFUL_LIKENESS) return "no-key";
+	const { x, y } = key.tip;
+	if (Math.min(x, y, pixels.width - 1 - x, pixels.height - 1 - y) < 1) return "cut-off";
 	const { sharpness, contrast } = crossSections(pixels, key);
 	if (contrast < LEAST_CONTRAST) return "low-contrast";
 	if (sharpness < LEAST_SHARPNESS) return "blurred";

@@ -42,8 +42,9 @@ const refuse = (reason: Refusal): Reading => ({ ok: false, reason });
 /** Measures the one key in a photo. Awaits `pause` between stages, so that a screen can draw its progress. */
 export async function readKey(pixels: Pixels, pause?: (fractionDone: number) => Promise<void>): Promise<Reading> {
 	if (Math.min(pixels.width, pixels.height) < SMALLEST_PHOTO) return refuse("too-small");
-	const guesses = guessKeys(makeThumbnail(pixels));
-	const misplaced = faultInPlacing(guesses);
+	const thumbnail = makeThumbnail(pixels);
+	const guesses = guessKeys(thumbnail);
+	const misplaced = faultInPlacing(guesses, thumbnail);
 	if (misplaced) return refuse(misplaced);
 	await pause?.(0.15);
 

@@ -14,14 +14,10 @@ const portsOf = (method) =>
 		]),
 	);
 
-// A Buffer would write itself as something else.
-const plain = (rows) =>
-	rows.map((row) => (row.fingerprint ? { ...row, fingerprint: new Uint8Array(row.fingerprint) } : row));
-
 export const recording = (real, tape) =>
 	portsOf((port, name) => async (...values) => {
 		const answer = await real[port][name](...values);
-		(tape[write([name, values])] ??= []).push(write(name === "all" ? plain(answer) : answer));
+		(tape[write([name, values])] ??= []).push(write(answer));
 		return answer;
 	});
 

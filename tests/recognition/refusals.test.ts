@@ -32,9 +32,8 @@ test.each([
 
 test("a key whose tip leaves the photo is cut off", async () => {
 	const width = Math.round((await read(KEY)).pose.tip.x) - 30;
-	expect(await readAltered(KEY, (image) => image.extract({ left: 0, top: 0, width, height: 768 }))).toMatchObject({
-		reason: "cut-off",
-	});
+	const { reason } = await readAltered(KEY, (image) => image.extract({ left: 0, top: 0, width, height: 768 }));
+	expect(reason).toBe("cut-off");
 });
 
 test("two keys are refused, on the phone and online", async () => {
