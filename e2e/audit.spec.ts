@@ -72,7 +72,7 @@ test("on the free plan a CSV audit is made, and a PDF opens Plans first", async 
 	await expect(shown(page, "CSV · All keys · 1 key, total quantity 2")).toBeVisible();
 
 	await page.getByRole("radio", { name: "PDF with thumbnails" }).click();
-	await button(page, "Export PDF").click();
+	await button(page, "Export PDF Needs Plus or Pro").click();
 	await expect(heading(page, "Plans")).toBeVisible();
 	await tapBuyPlus(page);
 	await button(page, "Continue").click();
