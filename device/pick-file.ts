@@ -12,8 +12,8 @@ export type PickedFile = ByteSource & { name: string };
 
 /** A file of any type, since a filter greys out good zips and CSV files. Null if the picker was closed. */
 export async function pickFile(): Promise<PickedFile | null> {
-	// iOS hands over a copy already. Android hands over a content:// stream, which cannot always be read in ranges.
-	const { assets } = await runErrand(() => getDocumentAsync({ copyToCacheDirectory: Platform.OS === "android" }));
+	// On Android the picker would make its copy on the UI thread, which a large backup freezes.
+	const { assets } = await runErrand(() => getDocumentAsync({ copyToCacheDirectory: false }));
 	if (!assets) return null;
 	const [{ uri, name }] = assets;
 
@@ -21,7 +21,13 @@ export async function pickFile(): Promise<PickedFile | null> {
 	const path = `${FOLDERS.temporary}/${randomUUID()}`;
 	const destination = new File(await fileUri(path));
 	destination.parentDirectory.create({ intermediates: true, idempotent: true });
-	await new File(uri).move(destination);
+	try {
+		// iOS hands over a copy already. Android hands over the user's own file, as a content:// stream.
+		await (Platform.OS === "ios" ? new File(uri).move(destination) : new File(uri).copy(destination));
+	} catch (error) {
+		await files.remove(path);
+		throw error;
+	}
 
 	const source = await files.openSource(path);
 	return { ...source, name, close: () => source.close().finally(() => files.remove(path)) };
