@@ -1,10 +1,10 @@
 import { execFile } from "node:child_process";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 import { promisify } from "node:util";
 import { transformAsync } from "@babel/core";
-import { build } from "esbuild";
+import { build, type OnLoadArgs, transform } from "esbuild";
 
 const BINARIES: Partial<Record<string, string>> = {
 	"linux-x64": "linux64-bin/hermes",
@@ -38,6 +38,20 @@ export async function runOnHermes(entryFile: string, input?: unknown): Promise<s
 	}
 }
 
+/** Module by module, as Metro does it: Babel takes minutes over one large scope. */
+async function toOldSyntax({ path }: OnLoadArgs) {
+	const source = await readFile(path, "utf8");
+	const { code } = path.endsWith(".ts") ? await transform(source, { loader: "ts", target: "es2020" }) : { code: source };
+	const result = await transformAsync(code, {
+		babelrc: false,
+		configFile: false,
+		compact: true,
+		sourceType: "unambiguous",
+		presets: [[require.resolve("@babel/preset-env"), { modules: false, exclude: ["transform-regenerator"] }]],
+	});
+	return { contents: result?.code ?? "" };
+}
+
 /** One script in the old syntax that this build of Hermes reads. */
 async function bundle(entryFile: string): Promise<string> {
 	const { outputFiles } = await build({
@@ -45,22 +59,16 @@ async function bundle(entryFile: string): Promise<string> {
 		bundle: true,
 		format: "iife",
 		target: "es2020",
+		supported: { "const-and-let": false, "for-of": false },
 		// Packages resolve as they do under Metro.
 		platform: "neutral",
 		conditions: ["react-native", "browser"],
 		mainFields: ["react-native", "browser", "main"],
 		alias: { jszip: "jszip/dist/jszip.min.js" },
 		tsconfig: join(__dirname, "..", "tsconfig.json"),
+		plugins: [{ name: "old syntax", setup: (bundler) => bundler.onLoad({ filter: /\.[cm]?[jt]s$/ }, toOldSyntax) }],
 		write: false,
 		logLevel: "silent",
 	});
-	const result = await transformAsync(outputFiles[0].text, {
-		babelrc: false,
-		configFile: false,
-		compact: true,
-		sourceType: "script",
-		presets: [[require.resolve("@babel/preset-env"), { modules: false, exclude: ["transform-regenerator"] }]],
-	});
-	if (!result?.code) throw new Error(`Babel made nothing of ${entryFile}.`);
-	return result.code;
+	return outputFiles[0].text;
 }

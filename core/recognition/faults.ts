@@ -1,6 +1,7 @@
 import { CHANNELS } from "./colour";
 import { distance, frameBetween, toPhoto } from "./geometry";
 import { type Guess, guessKeys } from "./guess";
+import { quantile } from "./numbers";
 import type { Pixels } from "./pixels";
 import type { PosedKey } from "./pose";
 import type { Thumbnail } from "./thumbnail";
@@ -18,6 +19,8 @@ const RIVAL = { likeness: 0.5, size: 0.6 };
 const LEAST_SHARPNESS = 0.1;
 /** Levels out of 255. */
 const LEAST_CONTRAST = 1.5;
+/** A photo whose light spans less than this logarithm is searched again, this many times stronger. */
+const FAINT_RANGE = 0.25;
 const FAINT_GAIN = 6;
 const LEAST_CLARITY = 0.78;
 
@@ -36,6 +39,7 @@ function isSecondKey(other: Guess, first: Guess) {
 }
 
 function showsFaintKey(thumbnail: Thumbnail) {
+	if (quantile(thumbnail.light, 0.99) - quantile(thumbnail.light, 0.01) > FAINT_RANGE) return false;
 	const stronger = CHANNELS.map((channel) => [channel, thumbnail[channel].map((value) => value * FAINT_GAIN)]);
 	return guessKeys({ ...thumbnail, ...Object.fromEntries(stronger) })[0]?.likeness > DOUBTFUL_LIKENESS;
 }

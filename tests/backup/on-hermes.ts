@@ -1,4 +1,4 @@
-import "@/tests/csv/phone-globals";
+import "@/tests/support/phone-globals";
 import { planImport } from "@/core/backup/plan-import";
 import { openBackup } from "@/core/backup/read-backup";
 import { photoEntryName } from "@/core/backup/records";

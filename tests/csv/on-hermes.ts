@@ -1,5 +1,5 @@
 // Runs on Hermes, not under jest: reads each file of INPUT, then writes and reads it again.
-import "./phone-globals";
+import "@/tests/support/phone-globals";
 import { parseKeyList } from "@/core/csv/read";
 import { writeKeyList } from "@/core/csv/write";
 import { messageOf } from "@/core/failure";

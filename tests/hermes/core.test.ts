@@ -22,6 +22,6 @@ onHermes("every module of core loads on Hermes", async () => {
 	const modules = readdirSync(core, { recursive: true }).filter((name) => name.endsWith(".ts"));
 	const entry = join(scratchFolder(), "entry.ts");
 	const loads = modules.map((name) => `require(${JSON.stringify(join(core, name))})`);
-	writeFileSync(entry, `console.log([${loads}].length);`);
+	writeFileSync(entry, `import "@/tests/support/phone-globals"; console.log([${loads}].length);`);
 	expect(Number(await runOnHermes(entry))).toBe(modules.length);
 });

@@ -1,3 +1,4 @@
+import "@/tests/support/phone-globals";
 import { dayOfUse } from "./day-of-use";
 import { replaying } from "./tape";
 

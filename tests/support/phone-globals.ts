@@ -14,3 +14,12 @@ globalThis.atob = (text) =>
 		const bits = [0, 1, 2, 3].reduce((sum, place) => sum * 64 + Math.max(0, BASE64.indexOf(group[place])), 0);
 		return String.fromCharCode(bits >> 16, (bits >> 8) & 255, bits & 255).slice(0, group.split("=")[0].length - 1);
 	});
+
+// eslint-disable-next-line no-extend-native
+Object.defineProperty(Array.prototype, "at", {
+	value(index) {
+		return this[index < 0 ? this.length + index : index];
+	},
+});
+
+Promise.allSettled = (promises) => Promise.all(promises.map((promise) => promise.catch(() => undefined)));
