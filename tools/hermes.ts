@@ -41,7 +41,9 @@ export async function runOnHermes(entryFile: string, input?: unknown): Promise<s
 /** Module by module, as Metro does it: Babel takes minutes over one large scope. */
 async function toOldSyntax({ path }: OnLoadArgs) {
 	const source = await readFile(path, "utf8");
-	const { code } = path.endsWith(".ts") ? await transform(source, { loader: "ts", target: "es2020" }) : { code: source };
+	const { code } = path.endsWith(".ts")
+		? await transform(source, { loader: "ts", target: "es2020" })
+		: { code: source };
 	const result = await transformAsync(code, {
 		babelrc: false,
 		configFile: false,

@@ -1,6 +1,7 @@
 import { APRON, type Band } from "./bands";
 import type { Evidence } from "./evidence";
 import type { Point } from "./geometry";
+import { SLENDER } from "./likeness";
 
 /** The cheapest way along one side of the key to every cell of its band. */
 export interface Paths {
@@ -20,12 +21,14 @@ const CROSSING = 0.5;
 /** `area` is what a path gains for each cell of metal that it takes in, and loses for each of surface. */
 export function cheapestPaths(
 	{ edge, normalAlong, normalInward, metal }: Evidence,
-	{ rows, outer, inner }: Band,
+	{ rows, outer, inner, length, width }: Band,
 	area: number,
 ): Paths {
 	const costs = new Float32Array(edge.length).fill(UNREACHED);
 	const steps = new Int16Array(edge.length);
-	const [toll, uprightToll, crossing] = [TOLL, UPRIGHT_TOLL, CROSSING];
+	const [toll, crossing] = [TOLL, CROSSING];
+	// A lever key has no grooves, and its cuts are upright.
+	const uprightToll = length / width > SLENDER ? TOLL : UPRIGHT_TOLL;
 	for (let column = APRON; column < outer.length - APRON; column++) {
 		const first = column * rows + outer[column];
 		const last = column * rows + inner[column];
