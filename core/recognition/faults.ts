@@ -11,7 +11,7 @@ export type Refusal = "no-key" | "several-keys" | "cut-off" | "too-small" | "blu
 /** Less like a key than this, a thing is not measured. */
 export const LEAST_LIKENESS = 0.1;
 /** Something that is less like a key than this, and has no plain edge either, is the table's grain or a shadow. */
-const DOUBTFUL_LIKENESS = 0.5;
+export const DOUBTFUL_LIKENESS = 0.5;
 /** Pixels. On a shorter blade, one step of a cut is under a pixel and a half. */
 const SHORTEST_BLADE = 110;
 /** A second key looks at least this much like one, and is at least this share of the first one's size. */

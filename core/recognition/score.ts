@@ -1,4 +1,5 @@
-import { FINGERPRINT_LENGTH, type Print } from "./fingerprint";
+import type { Print } from "./fingerprint";
+import { dot } from "./numbers";
 
 /** The least score that Identify lists. */
 export const MATCH_SCORE = 0.55;
@@ -29,19 +30,13 @@ function prepare(print: Print): Prepared {
 	let entry = prepared.get(print);
 	if (!entry) {
 		entry = {
-			length: Math.sqrt(product(print.fingerprint, print.fingerprint)),
+			length: Math.sqrt(dot(print.fingerprint, print.fingerprint)),
 			hashHigh: parseInt(print.hash64.slice(0, 8), 16) | 0,
 			hashLow: parseInt(print.hash64.slice(8), 16) | 0,
 		};
 		prepared.set(print, entry);
 	}
 	return entry;
-}
-
-function product(a: Float32Array, b: Float32Array): number {
-	let sum = 0;
-	for (let i = 0; i < FINGERPRINT_LENGTH; i++) sum += a[i] * b[i];
-	return sum;
 }
 
 function countBits(word: number): number {
@@ -55,7 +50,7 @@ export function scorePrints(a: Print, b: Print): number {
 	const first = prepare(a);
 	const second = prepare(b);
 	const lengths = first.length * second.length;
-	const cosine = lengths > 0 ? product(a.fingerprint, b.fingerprint) / lengths : 0;
+	const cosine = lengths > 0 ? dot(a.fingerprint, b.fingerprint) / lengths : 0;
 	const hamming = countBits(first.hashHigh ^ second.hashHigh) + countBits(first.hashLow ^ second.hashLow);
 	return COSINE_SHARE * cosine + HASH_SHARE * (1 - hamming / 64);
 }

@@ -1,8 +1,13 @@
+import { rankDeeply } from "@/core/recognition/deep/rank-deeply";
+import { decodeJpeg } from "@/core/recognition/pixels";
 import { DUPLICATE_SCORE, rankKeys, scorePrints, SURE_SCORE } from "@/core/recognition/score";
-import { NAMES, read, readAltered } from "./support";
+import { jpegOf, NAMES, read, readAltered } from "./support";
 
 const DIMPLE_KEYS = ["k094", "k096"];
-const cutKeys = (tier) => NAMES.filter((name) => name.endsWith(tier) && !DIMPLE_KEYS.includes(name.slice(0, 4)));
+/** One side of its blade is as bright as the table. */
+const HARD_PHOTO = "k079-casual";
+const cutKeys = (tier) =>
+	NAMES.filter((name) => name.endsWith(tier) && !DIMPLE_KEYS.includes(name.slice(0, 4)) && name !== HARD_PHOTO);
 let library;
 
 beforeAll(async () => {
@@ -43,4 +48,11 @@ test("only a key whose outline shows no cuts is said to match by shape", async (
 	const names = ["k094-library", "k096-guided", "k000-library", "k090-library"];
 	const readings = await Promise.all(names.map(read));
 	expect(readings.map((reading) => reading.shapeOnly)).toEqual([true, true, false, false]);
+});
+
+test("the deeper analysis names a hard photo's key, and no key for one that is not in the library", async () => {
+	const sureAmong = async (keys) =>
+		(await rankDeeply(decodeJpeg(jpegOf(HARD_PHOTO)), keys)).filter((match) => match.score >= SURE_SCORE);
+	expect(await sureAmong(library)).toMatchObject([{ keyId: "k079" }]);
+	expect(await sureAmong(library.filter((key) => key.keyId !== "k079"))).toEqual([]);
 });

@@ -1,11 +1,13 @@
-import { LEAST_LIKENESS } from "@/core/recognition/faults";
+import { DOUBTFUL_LIKENESS, LEAST_LIKENESS } from "@/core/recognition/faults";
 import { distance, frameBetween, toFrame, toPhoto } from "@/core/recognition/geometry";
 import { type Guess, guessKeys } from "@/core/recognition/guess";
 import type { Pixels } from "@/core/recognition/pixels";
 import { type PosedKey, poseKey } from "@/core/recognition/pose";
 import type { Sketch } from "@/core/recognition/sketch";
+import { readSurface, type Surface } from "@/core/recognition/surface";
 import { makeThumbnail } from "@/core/recognition/thumbnail";
 import { COARSE, FINE, type Pass, traceKey } from "@/core/recognition/trace";
+import { sketchesFromBlades } from "./bare-blades";
 
 const MOST_GUESSES = 3;
 /** Less plain than this, a trace has followed the table's grain. */
@@ -44,11 +46,12 @@ function widened({ outline, neck, tip }: Sketch, width: number): Sketch {
 export function outlinesOf(pixels: Pixels): PosedKey[] {
 	const thumbnail = makeThumbnail(pixels);
 	const guesses = distinct([...guessKeys(thumbnail).slice(0, 1), ...guessKeys(thumbnail, true)]);
-	return guesses.flatMap(({ sketch, surface, limb }, place) => {
-		function follow(from: Sketch | undefined, pass: Pass) {
-			const trace = from && traceKey(pixels, surface, from, pass);
-			return trace && trace.clarity >= LEAST_CLARITY ? poseKey(trace) : undefined;
-		}
+	const followOn = (surface: Surface) => (from: Sketch | undefined, pass: Pass) => {
+		const trace = from && traceKey(pixels, surface, from, pass);
+		return trace && trace.clarity >= LEAST_CLARITY ? poseKey(trace) : undefined;
+	};
+	const outlines = guesses.flatMap(({ sketch, surface, limb }, place) => {
+		const follow = followOn(surface);
 		const rough = follow(sketch, COARSE);
 		if (place > 0) return follow(rough, FINE) ?? [];
 		const generous = follow(follow(widened(sketch, limb.width), WIDE), COARSE);
@@ -56,4 +59,11 @@ export function outlinesOf(pixels: Pixels): PosedKey[] {
 			(outline) => outline ?? [],
 		);
 	});
+	if (outlines.length > 0 && guesses[0].likeness > DOUBTFUL_LIKENESS) return outlines;
+
+	const surface = readSurface(thumbnail);
+	const follow = followOn(surface);
+	return outlines.concat(
+		sketchesFromBlades(thumbnail, surface).flatMap((sketch) => follow(follow(sketch, COARSE), FINE) ?? []),
+	);
 }
