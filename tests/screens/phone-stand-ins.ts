@@ -84,3 +84,6 @@ jest.mock("@/device/shrink-image", () => ({
 		return { bytes: await new File(uri).bytes(), width: 1024, height: 768 };
 	},
 }));
+
+// As on a phone's Buffer. Libraries take one without it for Node's, and then expect Node's TextDecoder too.
+Buffer.TYPED_ARRAY_SUPPORT = true;
