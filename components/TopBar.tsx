@@ -13,7 +13,7 @@ export function TopBar({ title, onBack, action }: Props) {
 	return (
 		<View style={styles.bar}>
 			<View style={styles.end}>{onBack && <IconAction icon="arrow-back-ios-new" label="Back" onPress={onBack} />}</View>
-			<Words role="heading" size="title" numberOfLines={1} style={styles.title}>
+			<Words role="heading" size="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
 				{title}
 			</Words>
 			<View style={styles.end}>{action && <IconAction {...action} />}</View>
