@@ -7,7 +7,8 @@ const folderAt = (path: string) => new Directory(Paths.document, "library", path
 /** An address for images and the share sheet. Never store one: on iOS it changes with each update. */
 export const fileUri = async (path: string) => fileAt(path).uri;
 
-export async function openFileSource(file: File): Promise<ByteSource> {
+async function openSource(path: string): Promise<ByteSource> {
+	const file = fileAt(path);
 	const handle = file.open(FileMode.ReadOnly);
 	return {
 		size: handle.size ?? file.size,
@@ -44,6 +45,6 @@ export const files: FileStore = {
 		const folder = folderAt(path);
 		return folder.exists ? folder.list().map((entry) => entry.name) : [];
 	},
-	openSource: (path) => openFileSource(fileAt(path)),
+	openSource,
 	openSink,
 };

@@ -12,8 +12,6 @@ const DEADLINE_MS = ANALYSIS_TIMEOUT_MS - 3000;
 
 const busy = () => new Refusal("busy", "The server is busy. Try again shortly.");
 
-export type Pool = ReturnType<typeof createPool>;
-
 export function createPool(workers: number) {
 	const threads = new Piscina<Upload, Outcome>({
 		// TypeScript in a checkout, JavaScript in a build.

@@ -1,6 +1,6 @@
 import type { AnalysisClient, AnalysisReply, SentFingerprint } from "./contract";
 
-export interface Script {
+interface Script {
 	results?: AnalysisReply["results"];
 	delayMs?: number;
 	fails?: boolean;

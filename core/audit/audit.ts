@@ -9,7 +9,7 @@ export interface AuditedKey extends ListedKey {
 	photoPath: string | null;
 }
 
-export interface AuditTotals {
+interface AuditTotals {
 	keyCount: number;
 	totalQuantity: number;
 }

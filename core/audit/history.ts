@@ -5,7 +5,7 @@ import type { Audit } from "./audit";
 export type AuditFormat = "pdf" | "csv";
 
 /** It keeps the scope's names too, since a tag goes with its last key. */
-export interface AuditExport extends Omit<Audit, "keys"> {
+interface AuditExport extends Omit<Audit, "keys"> {
 	id: string;
 	format: AuditFormat;
 }

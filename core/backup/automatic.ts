@@ -4,7 +4,7 @@ import { FOLDERS } from "@/core/library/photo-files";
 import type { Progress } from "./progress";
 import { targetIn, writeBackup } from "./write-backup";
 
-export interface AutomaticBackup {
+interface AutomaticBackup {
 	id: string;
 	keyCount: number;
 	createdAt: string;

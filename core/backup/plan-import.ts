@@ -21,7 +21,7 @@ export interface ImportCounts {
 	photosLeftOut: number;
 }
 
-export interface ImportPlan {
+interface ImportPlan {
 	/** To be written as they are; for Replace, into an emptied library. */
 	keys: KeyEntry[];
 	newTags: Tag[];

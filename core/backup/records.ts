@@ -14,7 +14,7 @@ export const photoEntryName = (photoId: string) => `photos/${photoId}.jpg`;
 /** A photo of a backup, which has no file in the library yet. */
 export type ListedPhoto = Omit<Photo, "path">;
 
-export interface BackupContents {
+interface BackupContents {
 	keys: (Key & { photos: ListedPhoto[] })[];
 	tags: Tag[];
 }

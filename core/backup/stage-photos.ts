@@ -7,7 +7,7 @@ import type { Progress } from "./progress";
 import type { OpenBackup } from "./read-backup";
 import { type ListedPhoto, withPhotos } from "./records";
 
-export interface Staged extends Incoming {
+interface Staged extends Incoming {
 	/** The labels of keys with a photo that is missing or damaged in the backup. */
 	keysMissingPhotos: string[];
 }

@@ -16,7 +16,7 @@ import { type Revisions, revisionsOf } from "./revisions";
 import { createZipWriter } from "./zip-writer";
 
 /** The file to write, and then to read back. After a failure it is the caller's to remove. */
-export interface BackupTarget {
+interface BackupTarget {
 	openSink(): Promise<ByteSink>;
 	openSource(): Promise<ByteSource>;
 }

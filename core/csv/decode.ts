@@ -23,7 +23,7 @@ const FOREIGN_FILES: [RegExp, string][] = [
 	[/zip/, "an archive"],
 ];
 
-export interface DecodedText {
+interface DecodedText {
 	text: string;
 	/** Null for Unicode. Nothing in a file names its code page, so the user is told which was taken. */
 	guessedEncoding: string | null;

@@ -16,7 +16,7 @@ export interface KeyForm {
 	primaryPhotoId: string | null;
 }
 
-export type FormErrors = Partial<Record<keyof KeyFields, string>>;
+type FormErrors = Partial<Record<keyof KeyFields, string>>;
 
 export function formOf({
 	id,

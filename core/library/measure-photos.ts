@@ -6,7 +6,7 @@ import type { Library } from "./library";
 import type { Photo } from "./model";
 import { printColumns } from "./write-rows";
 
-export type Pause = (fractionDone: number) => Promise<void>;
+type Pause = (fractionDone: number) => Promise<void>;
 
 export interface MeasuredPhoto {
 	photo: Photo;

@@ -2,7 +2,7 @@ import { caseless, counted } from "@/core/text";
 import type { KeyDraft } from "./edit-keys";
 import { distinctTagNames, lengthOf, LIMITS } from "./fields";
 
-export interface DraftMerge {
+interface DraftMerge {
 	merged: KeyDraft;
 	/** What will not fit, a sentence each, to show before the merge. */
 	losses: string[];

@@ -10,8 +10,6 @@ export const FOLDERS = {
 
 export const thumbnailPathOf = (photoPath: string) => photoPath.replace(FOLDERS.photos, FOLDERS.thumbnails);
 
-export type PhotoFiles = ReturnType<typeof createPhotoFiles>;
-
 /**
  * Keeps photo files in step with the database. A file is listed as loose before it is written, and stops being loose
  * in the transaction that saves its row. So wherever the app is killed, removing the loose files leaves it whole.

@@ -12,7 +12,7 @@ import {
 	type TimeoutMin,
 } from "./rules";
 
-export interface LockParts {
+interface LockParts {
 	secureStore: KeyValueStore;
 	files: FileStore;
 	newSalt(): string;

@@ -5,7 +5,7 @@ import { BEHIND, BLADE, CUT_WAVES, spanOf, type View } from "./measures";
 import { quantile, ramp } from "./numbers";
 import type { PosedKey } from "./pose";
 
-export interface Description {
+interface Description {
 	views: View[];
 	/** Neither edge shows cuts. */
 	shapeOnly: boolean;

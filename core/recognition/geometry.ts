@@ -10,7 +10,7 @@ export interface Frame {
 }
 
 /** A shape as its least and greatest y in each column of a frame. Both are NaN where a column misses it. */
-export interface Profile {
+interface Profile {
 	top: Float32Array;
 	bottom: Float32Array;
 }

@@ -4,7 +4,7 @@ import { DEVIATION_PER_MEDIAN, SEAL, type Surface, surfaceAt } from "./surface";
 import type { Thumbnail } from "./thumbnail";
 
 /** How unlike the surface each cell of the thumbnail is. At 1 a cell just stands out. */
-export interface Oddness {
+interface Oddness {
 	width: number;
 	height: number;
 	values: Float32Array;

@@ -4,7 +4,7 @@ import type { Point } from "./geometry";
 import { SLENDER } from "./likeness";
 
 /** The cheapest way along one side of the key to every cell of its band. */
-export interface Paths {
+interface Paths {
 	costs: Float32Array;
 	/** For each cell, how far back in the strip the cell before it lies. 0 where a path starts. */
 	steps: Int16Array;

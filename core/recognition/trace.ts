@@ -44,7 +44,7 @@ export const FINE: Pass = {
 	area: 0.14,
 };
 
-export interface Trace extends Sketch {
+interface Trace extends Sketch {
 	/** From 0 to 1, how plainly the blade's edges showed. */
 	clarity: number;
 }

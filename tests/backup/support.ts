@@ -13,7 +13,7 @@ export const sample = (name) => readFileSync(samplePath(name));
 export const tinyJpeg = (number) =>
 	Uint8Array.of(255, 216, 255, 192, 0, 7, 8, 0, 3, 0, 4, 255, 218, number >> 7, number & 127, 255, 217);
 
-export const sourceOf = (bytes) => ({
+const sourceOf = (bytes) => ({
 	name: "backup.zip",
 	size: bytes.length,
 	read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),

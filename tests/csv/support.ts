@@ -4,7 +4,7 @@ import { importKeyList } from "@/core/csv/import";
 import { readListedKeys } from "@/core/csv/listed-keys";
 import { parseKeyList } from "@/core/csv/read";
 
-export const samplePath = (name) => join(__dirname, "..", "fixtures", "csv", name);
+const samplePath = (name) => join(__dirname, "..", "fixtures", "csv", name);
 export const sample = (name) => readFileSync(samplePath(name));
 export const EXPECTED = JSON.parse(sample("expected.json").toString());
 

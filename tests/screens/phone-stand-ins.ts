@@ -87,3 +87,5 @@ jest.mock("@/device/shrink-image", () => ({
 
 // As on a phone's Buffer. Libraries take one without it for Node's, and then expect Node's TextDecoder too.
 Buffer.TYPED_ARRAY_SUPPORT = true;
+// Every test file in this process shares the one Buffer.
+afterAll(() => delete Buffer.TYPED_ARRAY_SUPPORT);

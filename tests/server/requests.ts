@@ -5,7 +5,7 @@ import { readKey } from "@/core/recognition/read-key";
 
 export const photo = (name) => readFileSync(join(__dirname, "../fixtures/photos", `${name}.jpg`));
 
-export async function printOf(jpeg) {
+async function printOf(jpeg) {
 	const reading = await readKey(decodeJpeg(jpeg));
 	return reading.ok ? reading.print : null;
 }

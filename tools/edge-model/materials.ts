@@ -7,13 +7,13 @@ import type { KeyShape } from "./shapes";
 export type Colour = [number, number, number];
 
 /** Writes a material's colour at a point, given in millimetres. */
-export type Material = (x: number, y: number, colour: Colour) => void;
+type Material = (x: number, y: number, colour: Colour) => void;
 
 export function tinted(light: number, red: number, yellow: number): Colour {
 	return [light + 0.7 * red + 0.1 * yellow, light - 0.3 * red + 0.1 * yellow, light - 0.3 * red - 0.9 * yellow];
 }
 
-export function anyColour(dice: Dice): Colour {
+function anyColour(dice: Dice): Colour {
 	return tinted(dice.between(-3.2, -0.8), dice.spread(0.9), dice.spread(0.9));
 }
 

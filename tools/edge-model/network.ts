@@ -1,7 +1,7 @@
 import { CUE_COUNT } from "@/core/recognition/cues";
 import type { Dice } from "./dice";
 
-export interface Size {
+interface Size {
 	first: number;
 	second: number;
 	/** Hidden weights left after pruning. Each is a multiplication for every cell of every photo. */
