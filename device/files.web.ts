@@ -2,9 +2,16 @@ import type { ByteSink, ByteSource, FileStore } from "@/core/ports";
 
 // The browser's private file system, beside SQLite's own folder there.
 
+// Each step down a path is a trip to another process, which a backup would make for every photo.
+const folders = new Map<string, FileSystemDirectoryHandle>();
+
 async function folderAt(names: string[], create = false) {
-	let folder = await navigator.storage.getDirectory();
+	const path = names.join("/");
+	let folder = folders.get(path);
+	if (folder) return folder;
+	folder = await navigator.storage.getDirectory();
 	for (const name of ["library", ...names]) folder = await folder.getDirectoryHandle(name, { create });
+	folders.set(path, folder);
 	return folder;
 }
 
@@ -79,7 +86,8 @@ export const files: FileStore = {
 		forgetUri(path);
 		await locate(path)
 			.then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
-			.catch(whenAbsent(undefined));
+			.catch(whenAbsent(undefined))
+			.finally(() => folders.clear());
 	},
 	list: (path) => list(path).catch(whenAbsent([])),
 	openSource: async (path) => openFileSource(await fileAt(path)),

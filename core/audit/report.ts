@@ -7,7 +7,7 @@ import { LAYOUT, notesOf, PAPER, paginate, PICTURE_EDGE } from "./pages";
 interface ReportOptions {
 	/** The photo as a JPEG of at most `edge` pixels. */
 	shrink(photoPath: string, edge: number): Promise<Uint8Array>;
-	/** Called before each key; throwing from it stops the work. */
+	/** Called before each page; throwing from it stops the work. */
 	onProgress?(fraction: number): void;
 }
 
@@ -59,16 +59,17 @@ export async function writeReport(audit: Audit, { shrink, onProgress }: ReportOp
 	const parts = [
 		`<!DOCTYPE html><html lang="en"><meta charset="utf-8"><title>Key audit</title><style>${STYLE}</style>`,
 	];
-	let done = 0;
 	for (const [index, keys] of pages.entries()) {
 		parts.push(
 			`<section><h1>Key audit <span>Page ${index + 1} of ${pages.length}</span></h1><p>${escaped(summary)}</p>`,
 			`<table><thead><tr>${HEADINGS}</tr></thead><tbody>`,
 		);
-		for (const key of keys) {
-			onProgress?.(done++ / audit.keyCount);
+		onProgress?.(index / pages.length);
+		// A page's pictures are made side by side, since decoding and encoding happen on other threads.
+		const pictures = await Promise.all(keys.map(pictureOf));
+		for (const [row, key] of keys.entries()) {
 			const cells = [
-				await pictureOf(key),
+				pictures[row],
 				escaped(key.code ?? ""),
 				`${escaped(key.label)}<p>${escaped(notesOf(key))}</p>`,
 				escaped(key.tags.join(", ")),
