@@ -41,7 +41,7 @@ test.each([
 		"with unknown entries and fields",
 		() => rewritten(sample("plain"), ({ data, entries }) => (entries.set("../../x", "x"), (data.keys[0].extra = 1))),
 	],
-])("the same backup, %s, gives the same library", async (_, bytes, password) => {
+])("the same backup, %s, gives the same library", async (_, bytes, password = undefined) => {
 	const expected = await listKeys(await libraryFrom(sample("plain")));
 	expect(await listKeys(await libraryFrom(await bytes(), { password }))).toEqual(expected);
 });
