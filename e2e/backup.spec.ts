@@ -15,6 +15,7 @@ import {
 	shown,
 	storedFiles,
 } from "./support/app";
+import { leaveAndReturn, turnOnLock, unlock } from "./support/lock";
 import { buyPlus } from "./support/plans";
 import { expect, test } from "./support/test";
 
@@ -176,4 +177,28 @@ test("the free plan makes a backup with a warning, and a password leads to Plans
 	await addKey(page, { label: "Loft" });
 	await button(page, "Backup & Import").click();
 	await expect(shown(page, "1 key changed since.")).toBeVisible();
+});
+
+test("an import survives a lock, and shows nothing meanwhile", async ({ page }) => {
+	await openApp(page);
+	await turnOnLock(page);
+	await button(page, "Backup & Import").click();
+	await chooseFile(page, "Import backup", sample("photo-missing"));
+	await expect(shown(page, '"Shed padlock"')).toBeVisible();
+	await leaveAndReturn(page);
+	await expect(page.getByText("Shed padlock")).toHaveCount(0);
+	await unlock(page);
+	await button(page, "Return to Backup & Import").click();
+	await button(page, "Go on without them").click();
+	await merge(page);
+	await expect(cards(page)).toHaveCount(3);
+});
+
+test("the samples give a newcomer a match", async ({ page }) => {
+	await openApp(page);
+	await pickBackup(page, resolve(__dirname, "../samples/eight-keys.zip"));
+	await merge(page);
+	await identify(page, resolve(__dirname, "../samples/stray-key.jpg"));
+	await expect(heading(page, "Match found")).toBeVisible();
+	await expect(matches(page).first()).toHaveAccessibleName(/^Flat 3, /);
 });

@@ -222,3 +222,14 @@ test.describe("without the camera's permission", () => {
 		await expect(button(page, "Continue")).toBeVisible();
 	});
 });
+
+test("a double tap opens one screen and saves one key", async ({ page }) => {
+	await button(page, "New key").dblclick();
+	await button(page, "Back").click();
+	await expect(heading(page, "Library")).toBeVisible();
+	await enterKey(page, { label: "Gate" });
+	await button(page, "Save").dblclick();
+	await expect(heading(page, "Gate").or(heading(page, "Delete key"))).toBeVisible();
+	await openApp(page);
+	await expect(cards(page)).toHaveCount(1);
+});

@@ -1,5 +1,4 @@
 import type { Print } from "./fingerprint";
-import { dot } from "./numbers";
 
 /** The least score that Identify lists. */
 export const MATCH_SCORE = 0.55;
@@ -30,13 +29,28 @@ function prepare(print: Print): Prepared {
 	let entry = prepared.get(print);
 	if (!entry) {
 		entry = {
-			length: Math.sqrt(dot(print.fingerprint, print.fingerprint)),
+			length: Math.sqrt(product(print.fingerprint, print.fingerprint)),
 			hashHigh: parseInt(print.hash64.slice(0, 8), 16) | 0,
 			hashLow: parseInt(print.hash64.slice(8), 16) | 0,
 		};
 		prepared.set(print, entry);
 	}
 	return entry;
+}
+
+/** Four sums at once, which a processor can work on side by side. Ranking is little else than this. */
+function product(a: Float32Array, b: Float32Array): number {
+	let first = 0;
+	let second = 0;
+	let third = 0;
+	let fourth = 0;
+	for (let i = 0, size = a.length; i < size; i += 4) {
+		first += a[i] * b[i];
+		second += a[i + 1] * b[i + 1];
+		third += a[i + 2] * b[i + 2];
+		fourth += a[i + 3] * b[i + 3];
+	}
+	return first + second + third + fourth;
 }
 
 function countBits(word: number): number {
@@ -50,7 +64,7 @@ export function scorePrints(a: Print, b: Print): number {
 	const first = prepare(a);
 	const second = prepare(b);
 	const lengths = first.length * second.length;
-	const cosine = lengths > 0 ? dot(a.fingerprint, b.fingerprint) / lengths : 0;
+	const cosine = lengths > 0 ? product(a.fingerprint, b.fingerprint) / lengths : 0;
 	const hamming = countBits(first.hashHigh ^ second.hashHigh) + countBits(first.hashLow ^ second.hashLow);
 	return COSINE_SHARE * cosine + HASH_SHARE * (1 - hamming / 64);
 }
