@@ -37,7 +37,7 @@ module.exports = defineConfig([
 	},
 	restrict(["app/**"], [nodeOnly], [rawPrimitives]),
 	restrict(["components/**"], [nodeOnly, folders("app")], [rawPrimitives]),
-	restrict(["components/{Words,Field,Tap}.tsx"], [nodeOnly, folders("app")]),
+	restrict(["components/ui/{Words,Field,Tap}.tsx"], [nodeOnly, folders("app")]),
 	restrict(["hooks/**"], [nodeOnly, folders("app", "components")], [rawPrimitives]),
 	restrict(["stores/**"], [nodeOnly, folders("app", "components", "hooks")]),
 	restrict(["device/**"], [nodeOnly, folders(...ui)]),

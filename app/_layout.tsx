@@ -6,10 +6,10 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { LibraryGate } from "@/components/LibraryGate";
-import { LockGate } from "@/components/LockGate";
-import { Routes } from "@/components/Routes";
-import { FONT, useColors } from "@/components/theme";
+import { LibraryGate } from "@/components/root/LibraryGate";
+import { LockGate } from "@/components/root/LockGate";
+import { Routes } from "@/components/root/Routes";
+import { FONT, useColors } from "@/components/ui/theme";
 import { queryClient } from "@/stores/queries";
 
 export default function Layout() {

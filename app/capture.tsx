@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { DiscardSheet } from "@/components/DiscardSheet";
-import { Screen } from "@/components/Screen";
-import { ShotReview } from "@/components/ShotReview";
-import { TextAction } from "@/components/TextAction";
-import { Viewfinder } from "@/components/Viewfinder";
+import { DiscardSheet } from "@/components/editor/DiscardSheet";
+import { Screen } from "@/components/ui/Screen";
+import { ShotReview } from "@/components/capture/ShotReview";
+import { TextAction } from "@/components/ui/TextAction";
+import { Viewfinder } from "@/components/capture/Viewfinder";
 import { LIMITS } from "@/core/library/fields";
 import type { MeasuredPhoto } from "@/core/library/measure-photos";
 import { editorOf, useDraftActions } from "@/hooks/useDraftActions";

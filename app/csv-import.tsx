@@ -1,11 +1,11 @@
 import { router } from "expo-router";
-import { CsvPreview } from "@/components/CsvPreview";
-import { Meter } from "@/components/Meter";
-import { Notice } from "@/components/Notice";
-import { Screen } from "@/components/Screen";
-import { SkippedRows } from "@/components/SkippedRows";
-import { TextAction } from "@/components/TextAction";
-import { Words } from "@/components/Words";
+import { CsvPreview } from "@/components/csv/CsvPreview";
+import { Meter } from "@/components/ui/Meter";
+import { Notice } from "@/components/ui/Notice";
+import { Screen } from "@/components/ui/Screen";
+import { SkippedRows } from "@/components/csv/SkippedRows";
+import { TextAction } from "@/components/ui/TextAction";
+import { Words } from "@/components/ui/Words";
 import { describeOutcome } from "@/core/csv/wording";
 import { goBack } from "@/hooks/useSystemBack";
 import { closeCsvJob, useCsvJob } from "@/stores/csv-import";

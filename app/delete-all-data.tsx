@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { Confirmation } from "@/components/Confirmation";
-import { Field } from "@/components/Field";
+import { Confirmation } from "@/components/ui/Confirmation";
+import { Field } from "@/components/ui/Field";
 import { useAction } from "@/hooks/useAction";
 import { useLibrary } from "@/hooks/useLibrary";
 import { deleteAllData } from "@/stores/erase";

@@ -1,6 +1,6 @@
 import { Redirect, useIsFocused, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { KeyEditor } from "@/components/KeyEditor";
+import { KeyEditor } from "@/components/editor/KeyEditor";
 import { useDrafts } from "@/stores/draft";
 
 export default function Editor() {

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { ScanResults } from "@/components/ScanResults";
-import { Screen } from "@/components/Screen";
-import { TextAction } from "@/components/TextAction";
-import { Viewfinder } from "@/components/Viewfinder";
-import { WaitingPhotos } from "@/components/WaitingPhotos";
-import { Words } from "@/components/Words";
+import { ScanResults } from "@/components/identify/ScanResults";
+import { Screen } from "@/components/ui/Screen";
+import { TextAction } from "@/components/ui/TextAction";
+import { Viewfinder } from "@/components/capture/Viewfinder";
+import { WaitingPhotos } from "@/components/identify/WaitingPhotos";
+import { Words } from "@/components/ui/Words";
 import { beginSession } from "@/core/library/identify";
 import type { MeasuredPhoto } from "@/core/library/measure-photos";
 import { useHasKeys } from "@/hooks/useKeyGrid";

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
-import { BottomBar } from "@/components/BottomBar";
-import type { IconActionProps } from "@/components/IconAction";
-import { ImportBanner } from "@/components/ImportBanner";
-import { KeyGrid } from "@/components/KeyGrid";
-import { Screen } from "@/components/Screen";
-import { TextAction } from "@/components/TextAction";
-import { UnsavedDrafts } from "@/components/UnsavedDrafts";
-import { Words } from "@/components/Words";
+import { BottomBar } from "@/components/ui/BottomBar";
+import type { IconActionProps } from "@/components/ui/IconAction";
+import { ImportBanner } from "@/components/library/ImportBanner";
+import { KeyGrid } from "@/components/library/KeyGrid";
+import { Screen } from "@/components/ui/Screen";
+import { TextAction } from "@/components/ui/TextAction";
+import { UnsavedDrafts } from "@/components/library/UnsavedDrafts";
+import { Words } from "@/components/ui/Words";
 import { useHasKeys } from "@/hooks/useKeyGrid";
 
 const addKey = () => router.push("/capture");

@@ -1,11 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
-import { Notice } from "@/components/Notice";
-import { RestorePurchase } from "@/components/RestorePurchase";
-import { Screen } from "@/components/Screen";
-import { TextAction } from "@/components/TextAction";
-import { TierOffer } from "@/components/TierOffer";
-import { Words } from "@/components/Words";
+import { Notice } from "@/components/ui/Notice";
+import { RestorePurchase } from "@/components/plans/RestorePurchase";
+import { Screen } from "@/components/ui/Screen";
+import { TextAction } from "@/components/ui/TextAction";
+import { TierOffer } from "@/components/plans/TierOffer";
+import { Words } from "@/components/ui/Words";
 import { messageOf } from "@/core/failure";
 import { NEEDS, planName, planStatus } from "@/core/plans/describe";
 import { mayBuy } from "@/core/plans/entitlement";

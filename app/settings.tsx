@@ -1,11 +1,11 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
-import { LockSettings } from "@/components/LockSettings";
-import { RestorePurchase } from "@/components/RestorePurchase";
-import { Screen } from "@/components/Screen";
-import { TextAction } from "@/components/TextAction";
-import { Toggle } from "@/components/Toggle";
-import { Words } from "@/components/Words";
+import { LockSettings } from "@/components/settings/LockSettings";
+import { RestorePurchase } from "@/components/plans/RestorePurchase";
+import { Screen } from "@/components/ui/Screen";
+import { TextAction } from "@/components/ui/TextAction";
+import { Toggle } from "@/components/ui/Toggle";
+import { Words } from "@/components/ui/Words";
 import { planName, planStatus } from "@/core/plans/describe";
 import { useEntitlement } from "@/stores/plan";
 import { usePreferences } from "@/stores/preferences";

@@ -1,7 +1,7 @@
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { Failure, isStorageFull } from "@/core/failure";
 import { type Jpeg, MAX_SOURCE_MEGAPIXELS, PHOTO_QUALITY } from "@/core/library/jpeg";
-import { PHOTO_EDGE } from "@/core/recognition/pixels";
+import { PHOTO_EDGE } from "@/core/recognition/image/pixels";
 import { discardCached } from "./discard-cached";
 import { runErrand } from "./errand";
 import { shrinkImage } from "./shrink-image";

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { remakeSomePrints } from "@/core/library/measure-photos";
+import { remakeSomeSignatures } from "@/core/library/measure-photos";
 import { createQueue } from "@/core/queue";
 import { breathe } from "@/device/breather";
 import { useLibrary } from "./useLibrary";
@@ -17,8 +17,8 @@ export function useBackgroundWork() {
 		let timer: ReturnType<typeof setTimeout>;
 
 		async function work() {
-			await library.prints();
-			while (!stopped && (await remakeSomePrints(library, () => breathe(REST_MS))));
+			await library.signatures();
+			while (!stopped && (await remakeSomeSignatures(library, () => breathe(REST_MS))));
 		}
 
 		function schedule() {

@@ -55,9 +55,9 @@ export function useScan(photo: Photo) {
 }
 
 /** The photo of a saved key to set beside the unknown one, once it has been measured. */
-export function useCounterpart({ id, print }: Photo, keyId: string | undefined) {
+export function useCounterpart({ id, signature }: Photo, keyId: string | undefined) {
 	const { data: photo } = useLibraryQuery(["closest", id, keyId], async (library) =>
-		print && keyId ? closestPhoto(library, keyId, print) : null,
+		signature && keyId ? closestPhoto(library, keyId, signature) : null,
 	);
 	const reading = useReading(photo?.path);
 	return photo && reading ? { photo, reading } : undefined;

@@ -1,7 +1,7 @@
 import { type AnalysisReply, MAX_FINGERPRINTS, sentFingerprintSchema } from "@/core/analysis/contract";
 import { rankDeeply } from "@/core/recognition/deep/rank-deeply";
 import { hashOf } from "@/core/recognition/fingerprint";
-import { decodeJpeg } from "@/core/recognition/pixels";
+import { decodeJpeg } from "@/core/recognition/image/pixels";
 import { Refusal, type RefusalKind } from "./refusal";
 import type { Upload } from "./upload";
 
@@ -16,7 +16,7 @@ function readJson(bytes: Uint8Array): unknown {
 	}
 }
 
-function readPrints(bytes: Uint8Array) {
+function readSignatures(bytes: Uint8Array) {
 	const list = readJson(bytes);
 	if (!Array.isArray(list)) throw new Refusal("malformed", "The fingerprints part is not a list.");
 	if (list.length > MAX_FINGERPRINTS) throw new Refusal("tooLarge", `Send at most ${MAX_FINGERPRINTS} fingerprints.`);
@@ -42,8 +42,8 @@ function readPixels(jpeg: Uint8Array) {
 
 export default async function analyze({ image, fingerprints }: Upload): Promise<Outcome> {
 	try {
-		const prints = readPrints(fingerprints);
-		return { results: await rankDeeply(readPixels(image), prints) };
+		const signatures = readSignatures(fingerprints);
+		return { results: await rankDeeply(readPixels(image), signatures) };
 	} catch (error) {
 		if (error instanceof Refusal) return { refused: error.kind, message: error.message };
 		throw error;

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { NewPinForm } from "@/components/NewPinForm";
-import { PinForm } from "@/components/PinForm";
-import { Screen } from "@/components/Screen";
+import { NewPinForm } from "@/components/lock/NewPinForm";
+import { PinForm } from "@/components/lock/PinForm";
+import { Screen } from "@/components/ui/Screen";
 import { goBack } from "@/hooks/useSystemBack";
 import { lock } from "@/stores/lock";
 

@@ -1,5 +1,5 @@
-import { PinForm } from "@/components/PinForm";
-import { Screen } from "@/components/Screen";
+import { PinForm } from "@/components/lock/PinForm";
+import { Screen } from "@/components/ui/Screen";
 import { goBack } from "@/hooks/useSystemBack";
 import { lock } from "@/stores/lock";
 

@@ -1,6 +1,6 @@
-import { NewPinForm } from "@/components/NewPinForm";
-import { Screen } from "@/components/Screen";
-import { Words } from "@/components/Words";
+import { NewPinForm } from "@/components/lock/NewPinForm";
+import { Screen } from "@/components/ui/Screen";
+import { Words } from "@/components/ui/Words";
 import { goBack } from "@/hooks/useSystemBack";
 import { lock } from "@/stores/lock";
 

@@ -36,18 +36,18 @@ function usefulMatches({ results }: AnalysisReply, keyIds: Set<string>): Match[]
 
 /** The server's matches for a photo, best first; none if it found no match. */
 export async function analyzeOnline(
-	library: Pick<Library, "files" | "prints">,
+	library: Pick<Library, "files" | "signatures">,
 	client: AnalysisClient,
-	photo: Pick<Photo, "path" | "print">,
+	photo: Pick<Photo, "path" | "signature">,
 	cancel?: AbortSignal,
 ): Promise<Match[]> {
 	try {
 		const reply = await withDeadline(cancel, async (signal) => {
-			const [jpeg, prints] = await Promise.all([library.files.read(photo.path), library.prints()]);
-			return client.analyze(jpeg, chooseFingerprints(prints, photo.print), signal);
+			const [jpeg, signatures] = await Promise.all([library.files.read(photo.path), library.signatures()]);
+			return client.analyze(jpeg, chooseFingerprints(signatures, photo.signature), signal);
 		});
 		// Asked afresh, since a key may have been deleted while the server worked.
-		return usefulMatches(reply, new Set((await library.prints()).map(({ keyId }) => keyId)));
+		return usefulMatches(reply, new Set((await library.signatures()).map(({ keyId }) => keyId)));
 	} catch (cause) {
 		throw cancel?.aborted
 			? new Failure("cancelled", "Online analysis was cancelled.")

@@ -7,7 +7,7 @@ import { withAutomaticBackup } from "./automatic";
 import type { Cipher } from "./cipher";
 import { BackupFailure } from "./failure";
 import type { ProtectedManifest } from "./manifest";
-import { type ImportCounts, type ImportMode, type Incoming, planImport } from "./plan-import";
+import { type ImportCounts, type ImportMode, type Incoming, planBackupImport } from "./plan-import";
 import type { Progress } from "./progress";
 import { unlock } from "./protection";
 import { openBackup } from "./read-backup";
@@ -87,7 +87,7 @@ async function askUntilUnlocked(manifest: ProtectedManifest, cipher: Cipher, dia
 
 async function countBothWays(library: Library, incoming: Incoming) {
 	const local = await library.read(readContents);
-	const count = (mode: ImportMode) => planImport(local, incoming, mode, library.newId).counts;
+	const count = (mode: ImportMode) => planBackupImport(local, incoming, mode, library.newId).counts;
 	return { merge: count("merge"), replace: count("replace") };
 }
 
@@ -109,7 +109,7 @@ async function apply(library: Library, incoming: Incoming, mode: ImportMode, pro
 
 async function survey(library: Library, incoming: Incoming, mode: ImportMode) {
 	const local = await library.read(readContents);
-	const overwrites = mode === "replace" || planImport(local, incoming, mode, library.newId).counts.updated > 0;
+	const overwrites = mode === "replace" || planBackupImport(local, incoming, mode, library.newId).counts.updated > 0;
 	return { overwrites, revisions: revisionsOf(local.keys) };
 }
 
@@ -121,7 +121,7 @@ function commit(library: Library, incoming: Incoming, mode: ImportMode, expected
 		if (countChanges(expected, revisionsOf(local.keys)) > 0) {
 			throw new BackupFailure("library-changed", "The library changed during the import.");
 		}
-		const plan = planImport(local, incoming, mode, library.newId);
+		const plan = planBackupImport(local, incoming, mode, library.newId);
 		if (mode === "replace") await eraseAllKeys(sql);
 		await addTags(sql, plan.newTags);
 		await putEntries(sql, plan.keys);

@@ -28,7 +28,7 @@ interface ImportPlan {
 	counts: ImportCounts;
 }
 
-export function planImport(
+export function planBackupImport(
 	local: LibraryContents,
 	incoming: Incoming,
 	mode: ImportMode,

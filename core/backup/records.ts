@@ -2,8 +2,8 @@ import { toBase64 } from "@exodus/bytes/base64.js";
 import * as z from "zod/mini";
 import { fieldRules } from "@/core/library/fields";
 import type { Key, LibraryContents, Photo, Tag } from "@/core/library/model";
-import { fingerprintFromBytes, fingerprintToBytes } from "@/core/library/print-bytes";
-import { FINGERPRINT_LENGTH, FINGERPRINT_VERSION, hashOf, type Print } from "@/core/recognition/fingerprint";
+import { fingerprintFromBytes, fingerprintToBytes } from "@/core/library/fingerprint-bytes";
+import { FINGERPRINT_LENGTH, FINGERPRINT_VERSION, hashOf, type Signature } from "@/core/recognition/fingerprint";
 import { damaged } from "./failure";
 import { bytesOfBase64, instantRule, jsonFromBytes, jsonToBytes, validated } from "./json";
 import { checkLimit } from "./limits";
@@ -68,7 +68,7 @@ function recordsById<Rule extends z.ZodMiniType<{ id: string }>>(rule: Rule, val
 }
 
 /** The hash is derived again, so that it cannot disagree with its fingerprint. */
-function printOf({ fingerprint: text, fingerprintVersion }: z.output<typeof photoRule>): Print | null {
+function signatureOf({ fingerprint: text, fingerprintVersion }: z.output<typeof photoRule>): Signature | null {
 	if (fingerprintVersion !== FINGERPRINT_VERSION || typeof text !== "string") return null;
 	const bytes = bytesOfBase64(text, FINGERPRINT_LENGTH * Float32Array.BYTES_PER_ELEMENT);
 	if (!bytes) return null;
@@ -88,10 +88,10 @@ export function parseContents(bytes: Uint8Array | null): BackupContents {
 
 	for (const record of [...recordsById(photoRule, data.photos, "photo").values()].sort((a, b) => a.order - b.order)) {
 		const { id, width, height, createdAt } = record;
-		const print = printOf(record);
+		const signature = signatureOf(record);
 		photosByKey
 			.get(record.keyId)
-			?.push({ id, width, height, createdAt, print, printVersion: print && FINGERPRINT_VERSION });
+			?.push({ id, width, height, createdAt, signature, signatureVersion: signature && FINGERPRINT_VERSION });
 	}
 	return {
 		keys: keys.map((key) => ({
@@ -109,16 +109,16 @@ export function contentsToBytes({ keys, tags }: LibraryContents): Uint8Array {
 	return jsonToBytes({
 		keys: keys.map(({ photos, ...key }) => key),
 		photos: keys.flatMap((key) =>
-			key.photos.map(({ id, width, height, createdAt, print, printVersion }, order) => ({
+			key.photos.map(({ id, width, height, createdAt, signature, signatureVersion }, order) => ({
 				id,
 				keyId: key.id,
 				width,
 				height,
 				order,
 				createdAt,
-				fingerprint: print && toBase64(fingerprintToBytes(print.fingerprint)),
-				hash64: print && print.hash64,
-				fingerprintVersion: print && printVersion,
+				fingerprint: signature && toBase64(fingerprintToBytes(signature.fingerprint)),
+				hash64: signature && signature.hash64,
+				fingerprintVersion: signature && signatureVersion,
 			})),
 		),
 		tags: tags.filter((tag) => usedTagIds.has(tag.id)),

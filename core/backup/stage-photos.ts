@@ -33,7 +33,7 @@ export async function stagePhotos(library: Library, backup: OpenBackup, freshPat
 		if (ours) {
 			const ourBytes = await readLocalPhoto(library.files, ours.path).catch(() => null);
 			if (!ourBytes) staged.brokenPaths.add(ours.path);
-			else if (sameBytes(ourBytes, bytes)) return listed.print ? { ...listed, path: ours.path } : ours;
+			else if (sameBytes(ourBytes, bytes)) return listed.signature ? { ...listed, path: ours.path } : ours;
 		}
 		const path = freshPaths[pathsUsed++];
 		await library.files.write(path, bytes);

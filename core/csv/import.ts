@@ -9,7 +9,7 @@ import { createTagResolver } from "@/core/library/tags";
 import { addTags, eraseUnusedTags, putKeys } from "@/core/library/write-rows";
 import { csvFailure } from "./failure";
 import { readListedKeys } from "./listed-keys";
-import { type CsvPlan, passesLimit, planImport } from "./plan";
+import { type CsvPlan, passesLimit, planCsvImport } from "./plan";
 import type { KeyList } from "./read";
 import { describeLimit } from "./wording";
 
@@ -22,14 +22,14 @@ interface ImportOptions {
 }
 
 export const previewImport = async (library: Library, list: KeyList) =>
-	planImport(list, await library.read(readListedKeys));
+	planCsvImport(list, await library.read(readListedKeys));
 
 /** Imports the whole list or none of it, against the library as it is now, and returns what was done. */
 export async function importKeyList(library: Library, list: KeyList, options: ImportOptions): Promise<CsvPlan> {
 	const { fileName, keyLimit = Infinity, progress } = options;
 	const attempt = (mayWrite: (plan: CsvPlan) => boolean) =>
 		library.write(async (sql) => {
-			const plan = planImport(list, await readListedKeys(sql));
+			const plan = planCsvImport(list, await readListedKeys(sql));
 			if (passesLimit(plan, keyLimit)) throw csvFailure("key-limit", describeLimit(plan, keyLimit));
 			if (mayWrite(plan)) await writePlan(sql, library, plan);
 			return plan;

@@ -16,7 +16,7 @@ export interface CsvPlan {
 }
 
 /** What importing the list would do to these keys. */
-export function planImport(list: KeyList, keys: ListedKey[]): CsvPlan {
+export function planCsvImport(list: KeyList, keys: ListedKey[]): CsvPlan {
 	const pairs = pairRows(list.keys, keys);
 	const plan: CsvPlan = { added: [], updated: [], unchanged: 0, skipped: [...list.skipped], total: keys.length };
 	for (const row of list.keys) {

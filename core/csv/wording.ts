@@ -13,5 +13,5 @@ export const describeSkipped = ({ line, reason }: SkippedRow) => `Line ${line}: 
 export const describeLimit = ({ total }: CsvPlan, keyLimit: number) =>
 	`The free plan holds up to ${keyLimit} keys, and this file would make ${total}.`;
 
-export const describeKey = ({ label, code, quantity }: KeyFields) =>
+export const summariseKey = ({ label, code, quantity }: KeyFields) =>
 	[label, code, `quantity ${quantity}`].filter(Boolean).join(" · ");

@@ -3,7 +3,7 @@ import { caseless } from "@/core/text";
 import { withCards } from "./browse";
 import type { KeyDraft } from "./edit-keys";
 import type { Library } from "./library";
-import { currentPrintOf } from "./measure-photos";
+import { currentSignatureOf } from "./measure-photos";
 import type { KeyCard } from "./model";
 
 const MOST_CANDIDATES = 3;
@@ -33,13 +33,13 @@ export async function findDuplicates(
 
 	const likenesses = new Map<string, DuplicateCandidate["likeness"]>();
 	for (const photo of draft.photos) {
-		const print = currentPrintOf(photo);
-		if (!print) continue;
-		const prints = await library.prints();
-		const sameCodePrints = prints.filter(({ keyId }) => withSameCode.has(keyId));
+		const signature = currentSignatureOf(photo);
+		if (!signature) continue;
+		const signatures = await library.signatures();
+		const sameCodeSignatures = signatures.filter(({ keyId }) => withSameCode.has(keyId));
 		for (const { keyId, score } of [
-			...rankKeys(print, prints, DUPLICATE_SCORE),
-			...rankKeys(print, sameCodePrints, -1),
+			...rankKeys(signature, signatures, DUPLICATE_SCORE),
+			...rankKeys(signature, sameCodeSignatures, -1),
 		]) {
 			if (score > (likenesses.get(keyId)?.score ?? -Infinity)) likenesses.set(keyId, { score, photoPath: photo.path });
 		}

@@ -1,22 +1,22 @@
-import type { Print } from "@/core/recognition/fingerprint";
-import { type Match, rankKeys, scorePrints } from "@/core/recognition/score";
+import type { Signature } from "@/core/recognition/fingerprint";
+import { type Match, rankKeys, scoreSignatures } from "@/core/recognition/score";
 import { findKey } from "./browse";
 import type { Library } from "./library";
-import { currentPrintOf } from "./measure-photos";
+import { currentSignatureOf } from "./measure-photos";
 import type { Photo } from "./model";
 
 export const MOST_RESULTS = 5;
 const SESSIONS_KEPT = 20;
 
 export async function identify(library: Library, photo: Photo): Promise<Match[]> {
-	return photo.print ? rankKeys(photo.print, await library.prints()).slice(0, MOST_RESULTS) : [];
+	return photo.signature ? rankKeys(photo.signature, await library.signatures()).slice(0, MOST_RESULTS) : [];
 }
 
-/** The photo of a key that is most like the print. */
-export async function closestPhoto(library: Library, keyId: string, print: Print): Promise<Photo | null> {
+/** The photo of a key that is most like the signature. */
+export async function closestPhoto(library: Library, keyId: string, signature: Signature): Promise<Photo | null> {
 	const scored = ((await findKey(library, keyId))?.photos ?? []).flatMap((photo) => {
-		const own = currentPrintOf(photo);
-		return own ? [{ photo, score: scorePrints(print, own) }] : [];
+		const own = currentSignatureOf(photo);
+		return own ? [{ photo, score: scoreSignatures(signature, own) }] : [];
 	});
 	return scored.sort((a, b) => b.score - a.score).at(0)?.photo ?? null;
 }

@@ -1,7 +1,7 @@
 import type { Database, FileStore, KeyValueStore } from "@/core/ports";
 import { connect } from "./connection";
 import { createPhotoFiles, FOLDERS } from "./photo-files";
-import { createPrintIndex } from "./print-index";
+import { createSignatureIndex } from "./signature-index";
 import { MIGRATIONS } from "./schema";
 import { eraseDeletedKeys } from "./write-rows";
 
@@ -25,5 +25,5 @@ export async function openLibrary({ database, ...parts }: LibraryParts) {
 	await Promise.allSettled([parts.files.remove(FOLDERS.temporary), connection.write((sql) => eraseDeletedKeys(sql))]);
 	await photoFiles.sweep();
 
-	return { ...parts, ...connection, photoFiles, prints: createPrintIndex(connection) };
+	return { ...parts, ...connection, photoFiles, signatures: createSignatureIndex(connection) };
 }

@@ -1,10 +1,10 @@
 import { FINGERPRINT_VERSION } from "@/core/recognition/fingerprint";
-import { decodeJpeg, type Pixels } from "@/core/recognition/pixels";
+import { decodeJpeg, type Pixels } from "@/core/recognition/image/pixels";
 import { type Reading, readKey } from "@/core/recognition/read-key";
 import type { Jpeg } from "./jpeg";
 import type { Library } from "./library";
 import type { Photo } from "./model";
-import { printColumns } from "./write-rows";
+import { signatureColumns } from "./write-rows";
 
 type Pause = (fractionDone: number) => Promise<void>;
 
@@ -27,7 +27,10 @@ export async function readJpeg(bytes: Uint8Array, pause: Pause): Promise<Reading
 	return readKey(pixels, (done) => pause(DECODING_SHARE + (1 - DECODING_SHARE) * done));
 }
 
-const printOf = (reading: Reading) => ({ print: reading.ok ? reading.print : null, printVersion: FINGERPRINT_VERSION });
+const signatureOf = (reading: Reading) => ({
+	signature: reading.ok ? reading.signature : null,
+	signatureVersion: FINGERPRINT_VERSION,
+});
 
 /** Measures a new photo and stages its file. */
 export async function measurePhoto(library: Library, { bytes, ...size }: Jpeg, pause: Pause): Promise<MeasuredPhoto> {
@@ -35,7 +38,7 @@ export async function measurePhoto(library: Library, { bytes, ...size }: Jpeg, p
 	const path = await library.photoFiles.stage(bytes);
 	return {
 		reading,
-		photo: { id: library.newId(), path, ...size, createdAt: library.now().toISOString(), ...printOf(reading) },
+		photo: { id: library.newId(), path, ...size, createdAt: library.now().toISOString(), ...signatureOf(reading) },
 	};
 }
 
@@ -52,7 +55,7 @@ export async function countWaitingPhotos(library: Library): Promise<number> {
 const PHOTOS_PER_BATCH = 8;
 
 /** Makes and saves a few of the fingerprints that are missing or of another version. False once none are left. */
-export async function remakeSomePrints(library: Library, pause: Pause): Promise<boolean> {
+export async function remakeSomeSignatures(library: Library, pause: Pause): Promise<boolean> {
 	const waiting = await library.read((sql) =>
 		sql.all<{ keyId: string; path: string }>(
 			`SELECT key_id AS keyId, path FROM photos WHERE ${WAITING} LIMIT ${PHOTOS_PER_BATCH}`,
@@ -68,7 +71,7 @@ export async function remakeSomePrints(library: Library, pause: Pause): Promise<
 	await library.write(async (sql) => {
 		for (const [index, { keyId, path }] of waiting.entries()) {
 			await sql.run("UPDATE photos SET print_version = ?, hash64 = ?, fingerprint = ? WHERE path = ?", [
-				...printColumns(printOf(readings[index])),
+				...signatureColumns(signatureOf(readings[index])),
 				path,
 			]);
 			sql.changedKeyIds.add(keyId);
@@ -78,6 +81,7 @@ export async function remakeSomePrints(library: Library, pause: Pause): Promise<
 }
 
 /** Measured, and no single key was found in it. */
-export const isPictureOnly = (photo: Photo) => photo.printVersion === FINGERPRINT_VERSION && !photo.print;
+export const isPictureOnly = (photo: Photo) => photo.signatureVersion === FINGERPRINT_VERSION && !photo.signature;
 
-export const currentPrintOf = (photo: Photo) => (photo.printVersion === FINGERPRINT_VERSION ? photo.print : null);
+export const currentSignatureOf = (photo: Photo) =>
+	photo.signatureVersion === FINGERPRINT_VERSION ? photo.signature : null;

@@ -1,4 +1,4 @@
-import type { Print } from "@/core/recognition/fingerprint";
+import type { Signature } from "@/core/recognition/fingerprint";
 
 // Every date is as Date.toISOString writes it, so that text order is time order.
 
@@ -22,9 +22,9 @@ export interface Photo {
 	height: number;
 	createdAt: string;
 	/** Null with the current version: a picture that is not used for matching. */
-	print: Print | null;
+	signature: Signature | null;
 	/** The method that last looked at this photo; anything but the current one is waiting to be remade. */
-	printVersion: number | null;
+	signatureVersion: number | null;
 }
 
 export interface Tag {

@@ -1,9 +1,9 @@
 import type { Sql } from "@/core/ports";
 import { LIST } from "./connection";
 import type { Key, KeyEntry, LibraryContents, Photo, Tag } from "./model";
-import { FINGERPRINT_AS_HEX, fingerprintFromHex } from "./print-bytes";
+import { FINGERPRINT_AS_HEX, fingerprintFromHex } from "./fingerprint-bytes";
 
-interface PhotoRow extends Omit<Photo, "print"> {
+interface PhotoRow extends Omit<Photo, "signature"> {
 	keyId: string;
 	hash64: string | null;
 	fingerprint: string;
@@ -30,13 +30,13 @@ export async function readEntries(sql: Sql, ids?: string[]): Promise<KeyEntry[]>
 	for (const key of await readKeys(sql, ids)) entries.set(key.id, { ...key, photos: [] });
 	const rows = await sql.all<PhotoRow>(
 		`SELECT id, key_id AS keyId, path, width, height, created_at AS createdAt,
-			nullif(print_version, 0) AS printVersion, hash64, ${FINGERPRINT_AS_HEX}
+			nullif(print_version, 0) AS signatureVersion, hash64, ${FINGERPRINT_AS_HEX}
 		FROM photos WHERE ${among("key_id", ids)} ORDER BY key_id, position`,
 		bound(ids),
 	);
 	for (const { keyId, hash64, fingerprint, ...photo } of rows) {
-		const print = hash64 && fingerprint ? { hash64, fingerprint: fingerprintFromHex(fingerprint) } : null;
-		entries.get(keyId)?.photos.push({ ...photo, print });
+		const signature = hash64 && fingerprint ? { hash64, fingerprint: fingerprintFromHex(fingerprint) } : null;
+		entries.get(keyId)?.photos.push({ ...photo, signature });
 	}
 	return [...entries.values()];
 }

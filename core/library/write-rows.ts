@@ -1,7 +1,7 @@
 import { caseless, fold, naturalKey } from "@/core/text";
 import { insertRows, LIST, type Transaction } from "./connection";
 import type { Key, KeyEntry, Photo, Tag } from "./model";
-import { fingerprintToBytes } from "./print-bytes";
+import { fingerprintToBytes } from "./fingerprint-bytes";
 
 const KEY_COLUMNS = [
 	"label",
@@ -45,10 +45,10 @@ export async function putKeys(sql: Transaction, keys: Key[]) {
 }
 
 /** Values for print_version, hash64 and fingerprint. */
-export const printColumns = ({ print, printVersion }: Pick<Photo, "print" | "printVersion">) => [
-	printVersion ?? 0,
-	print && print.hash64,
-	print && fingerprintToBytes(print.fingerprint),
+export const signatureColumns = ({ signature, signatureVersion }: Pick<Photo, "signature" | "signatureVersion">) => [
+	signatureVersion ?? 0,
+	signature && signature.hash64,
+	signature && fingerprintToBytes(signature.fingerprint),
 ];
 
 /** Adds or overwrites keys with exactly these photos. The files of photos that go are left for the next sweep. */
@@ -64,7 +64,7 @@ export async function putEntries(sql: Transaction, entries: KeyEntry[]) {
 			photo.width,
 			photo.height,
 			photo.createdAt,
-			...printColumns(photo),
+			...signatureColumns(photo),
 		]),
 	);
 	await insertRows(sql, "photos", rows);

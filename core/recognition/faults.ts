@@ -1,14 +1,14 @@
-import { CHANNELS } from "./colour";
-import { distance, frameBetween, toPhoto } from "./geometry";
-import { type Guess, guessKeys } from "./guess";
-import { quantile } from "./numbers";
-import type { Pixels } from "./pixels";
-import type { PosedKey } from "./pose";
-import type { Thumbnail } from "./thumbnail";
+import { CHANNELS } from "./image/colour";
+import { distance, frameBetween, toPhoto } from "./math/geometry";
+import { type Candidate, locateKeys } from "./locate/locate-keys";
+import { quantile } from "./math/numbers";
+import type { Pixels } from "./image/pixels";
+import type { PosedKey } from "./trace/pose";
+import type { Overview } from "./image/overview";
 
 export type Refusal = "no-key" | "several-keys" | "cut-off" | "too-small" | "blurred" | "low-contrast";
 
-/** Less like a key than this, a thing is not measured. */
+/** Less like a key than this, a blob is not measured. */
 export const LEAST_LIKENESS = 0.1;
 /** Something that is less like a key than this, and has no plain edge either, is the table's grain or a shadow. */
 export const DOUBTFUL_LIKENESS = 0.5;
@@ -24,32 +24,32 @@ const FAINT_RANGE = 0.25;
 const FAINT_GAIN = 6;
 const LEAST_CLARITY = 0.78;
 
-const spanOf = ({ limb }: Guess) => distance(limb.neck, limb.tip);
+const bladeLengthOf = ({ limb }: Candidate) => distance(limb.neck, limb.tip);
 
-function isSecondKey(other: Guess, first: Guess) {
-	const span = spanOf(first);
+function isSecondKey(other: Candidate, first: Candidate) {
+	const span = bladeLengthOf(first);
 	const apart =
 		Math.min(distance(other.limb.tip, first.limb.tip), distance(other.limb.neck, first.limb.neck)) > 0.4 * span;
 	return (
 		apart &&
 		other.likeness > RIVAL.likeness &&
-		spanOf(other) > RIVAL.size * span &&
+		bladeLengthOf(other) > RIVAL.size * span &&
 		other.limb.width < 1.6 * first.limb.width
 	);
 }
 
-function showsFaintKey(thumbnail: Thumbnail) {
-	if (quantile(thumbnail.light, 0.99) - quantile(thumbnail.light, 0.01) > FAINT_RANGE) return false;
-	const stronger = CHANNELS.map((channel) => [channel, thumbnail[channel].map((value) => value * FAINT_GAIN)]);
-	return guessKeys({ ...thumbnail, ...Object.fromEntries(stronger) })[0]?.likeness > DOUBTFUL_LIKENESS;
+function showsFaintKey(overview: Overview) {
+	if (quantile(overview.light, 0.99) - quantile(overview.light, 0.01) > FAINT_RANGE) return false;
+	const stronger = CHANNELS.map((channel) => [channel, overview[channel].map((value) => value * FAINT_GAIN)]);
+	return locateKeys({ ...overview, ...Object.fromEntries(stronger) })[0]?.likeness > DOUBTFUL_LIKENESS;
 }
 
 /** What can be told from where the key lies, before it is traced. */
-export function faultInPlacing([first, ...others]: Guess[], thumbnail: Thumbnail): Refusal | undefined {
-	if (!first || first.likeness < LEAST_LIKENESS) return showsFaintKey(thumbnail) ? "low-contrast" : "no-key";
+export function faultInPlacing([first, ...others]: Candidate[], overview: Overview): Refusal | undefined {
+	if (!first || first.likeness < LEAST_LIKENESS) return showsFaintKey(overview) ? "low-contrast" : "no-key";
 	if (others.some((other) => other.mask === first.mask && isSecondKey(other, first))) return "several-keys";
 	if (first.leavesPhoto) return "cut-off";
-	return spanOf(first) < SHORTEST_BLADE ? "too-small" : undefined;
+	return bladeLengthOf(first) < SHORTEST_BLADE ? "too-small" : undefined;
 }
 
 const STATIONS = 32;

@@ -1,8 +1,8 @@
-/** Raise this whenever a photo's fingerprint would change: prints of different versions cannot be compared. */
+/** Raise this whenever a photo's fingerprint would change: signatures of different versions cannot be compared. */
 export const FINGERPRINT_VERSION = 1;
 export const FINGERPRINT_LENGTH = 256;
 
-export interface Print {
+export interface Signature {
 	fingerprint: Float32Array;
 	hash64: string;
 }

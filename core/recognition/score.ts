@@ -1,4 +1,4 @@
-import type { Print } from "./fingerprint";
+import type { Signature } from "./fingerprint";
 
 /** The least score that Identify lists. */
 export const MATCH_SCORE = 0.55;
@@ -16,24 +16,24 @@ export interface Match {
 	score: number;
 }
 
-/** What scoring needs of a print, worked out once for as long as the print is held. */
+/** What scoring needs of a signature, worked out once for as long as the signature is held. */
 interface Prepared {
 	length: number;
 	hashHigh: number;
 	hashLow: number;
 }
 
-const prepared = new WeakMap<Print, Prepared>();
+const prepared = new WeakMap<Signature, Prepared>();
 
-function prepare(print: Print): Prepared {
-	let entry = prepared.get(print);
+function prepare(signature: Signature): Prepared {
+	let entry = prepared.get(signature);
 	if (!entry) {
 		entry = {
-			length: Math.sqrt(product(print.fingerprint, print.fingerprint)),
-			hashHigh: parseInt(print.hash64.slice(0, 8), 16) | 0,
-			hashLow: parseInt(print.hash64.slice(8), 16) | 0,
+			length: Math.sqrt(product(signature.fingerprint, signature.fingerprint)),
+			hashHigh: parseInt(signature.hash64.slice(0, 8), 16) | 0,
+			hashLow: parseInt(signature.hash64.slice(8), 16) | 0,
 		};
-		prepared.set(print, entry);
+		prepared.set(signature, entry);
 	}
 	return entry;
 }
@@ -60,7 +60,7 @@ function countBits(word: number): number {
 }
 
 /** 0.7 × the fingerprints' cosine + 0.3 × the share of hash bits that agree. */
-export function scorePrints(a: Print, b: Print): number {
+export function scoreSignatures(a: Signature, b: Signature): number {
 	const first = prepare(a);
 	const second = prepare(b);
 	const lengths = first.length * second.length;
@@ -69,11 +69,15 @@ export function scorePrints(a: Print, b: Print): number {
 	return COSINE_SHARE * cosine + HASH_SHARE * (1 - hamming / 64);
 }
 
-/** Each key's best score over its photos, best first. Prints must not be changed once they have been scored. */
-export function rankKeys(query: Print, library: Iterable<Print & { keyId: string }>, least = MATCH_SCORE): Match[] {
+/** Each key's best score over its photos, best first. Signatures must not be changed once they have been scored. */
+export function rankKeys(
+	query: Signature,
+	library: Iterable<Signature & { keyId: string }>,
+	least = MATCH_SCORE,
+): Match[] {
 	const best = new Map<string, number>();
 	for (const entry of library) {
-		const score = scorePrints(query, entry);
+		const score = scoreSignatures(query, entry);
 		if (score >= least && score > (best.get(entry.keyId) ?? -Infinity)) best.set(entry.keyId, score);
 	}
 	return Array.from(best, ([keyId, score]) => ({ keyId, score })).sort((a, b) => b.score - a.score);

@@ -6,14 +6,17 @@ import { hashOf } from "@/core/recognition/fingerprint";
 
 const UNAVAILABLE = "Online analysis unavailable, showing on-device matches.";
 
-function printOf(keyId, seed) {
+function signatureOf(keyId, seed) {
 	const fingerprint = Float32Array.from({ length: 256 }, (_, n) => Math.sin((seed + 1) * (n + 1) ** 1.5) / 11);
 	return { keyId, fingerprint, hash64: hashOf(fingerprint) };
 }
 
-const photo = { path: "photos/query.jpg", print: null };
-const libraryOf = (prints) => ({ files: { read: async () => Uint8Array.of(1) }, prints: async () => prints });
-const library = libraryOf([printOf("a", 0), printOf("b", 1), printOf("c", 2)]);
+const photo = { path: "photos/query.jpg", signature: null };
+const libraryOf = (signatures) => ({
+	files: { read: async () => Uint8Array.of(1) },
+	signatures: async () => signatures,
+});
+const library = libraryOf([signatureOf("a", 0), signatureOf("b", 1), signatureOf("c", 2)]);
 
 afterEach(() => jest.useRealTimers());
 
@@ -34,11 +37,11 @@ test("a reply is sorted, and loses unknown keys, repeats and scores under 0.55",
 
 test("a key deleted while the server worked is left out", async () => {
 	jest.useFakeTimers();
-	const prints = [printOf("a", 0)];
+	const signatures = [signatureOf("a", 0)];
 	const client = createScriptedClient({ results: [{ keyId: "a", score: 0.9 }], delayMs: 1000 });
-	const matches = analyzeOnline(libraryOf(prints), client, photo);
+	const matches = analyzeOnline(libraryOf(signatures), client, photo);
 	await jest.advanceTimersByTimeAsync(500);
-	prints.pop();
+	signatures.pop();
 	await jest.advanceTimersByTimeAsync(500);
 	expect(await matches).toEqual([]);
 });
@@ -68,11 +71,11 @@ test("cancelling ends the wait at once", async () => {
 });
 
 describe("a library past the server's limit", () => {
-	const prints = Array.from({ length: MAX_FINGERPRINTS + 500 }, (_, n) => printOf(`key ${n >> 1}`, n));
+	const signatures = Array.from({ length: MAX_FINGERPRINTS + 500 }, (_, n) => signatureOf(`key ${n >> 1}`, n));
 
 	test("sends the photos most like the query", () => {
-		const last = prints.at(-1);
-		const sent = chooseFingerprints(prints, last);
+		const last = signatures.at(-1);
+		const sent = chooseFingerprints(signatures, last);
 		expect(sent).toHaveLength(MAX_FINGERPRINTS);
 		expect(sent[0]).toEqual({
 			keyId: last.keyId,
@@ -81,8 +84,8 @@ describe("a library past the server's limit", () => {
 	});
 
 	test("covers every key first when the phone could not measure the query", () => {
-		const sent = chooseFingerprints(prints, null);
+		const sent = chooseFingerprints(signatures, null);
 		expect(sent).toHaveLength(MAX_FINGERPRINTS);
-		expect(new Set(sent.map(({ keyId }) => keyId)).size).toBe(prints.length / 2);
+		expect(new Set(sent.map(({ keyId }) => keyId)).size).toBe(signatures.length / 2);
 	});
 });

@@ -1,5 +1,5 @@
 import "@/tests/support/phone-globals";
-import { planImport } from "@/core/backup/plan-import";
+import { planBackupImport } from "@/core/backup/plan-import";
 import { openBackup } from "@/core/backup/read-backup";
 import { photoEntryName } from "@/core/backup/records";
 import { readDirectory } from "@/core/backup/zip-directory";
@@ -14,7 +14,12 @@ const sourceOf = (bytes) => ({
 /** Opens a backup, plans its merge, and writes its entries into a new zip. */
 async function copy(source) {
 	const { contents, readPhoto } = await openBackup(source);
-	const { counts } = planImport({ keys: [], tags: [] }, { ...contents, brokenPaths: new Set() }, "merge", () => "id");
+	const { counts } = planBackupImport(
+		{ keys: [], tags: [] },
+		{ ...contents, brokenPaths: new Set() },
+		"merge",
+		() => "id",
+	);
 	const written = [];
 	const zip = createZipWriter({ write: async (bytes) => bytes.forEach((byte) => written.push(byte)) }, new Date());
 	for (const [name, entry] of await readDirectory(source)) {

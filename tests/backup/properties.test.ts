@@ -42,7 +42,9 @@ async function libraryOf(keys) {
 		for (const slot of slots) {
 			const fingerprint = Float32Array.from({ length: 256 }, (_, at) => Math.sin(at * (slot + 1)));
 			const measured =
-				slot % 2 ? { print: { fingerprint, hash64: hashOf(fingerprint) }, printVersion: FINGERPRINT_VERSION } : {};
+				slot % 2
+					? { signature: { fingerprint, hash64: hashOf(fingerprint) }, signatureVersion: FINGERPRINT_VERSION }
+					: {};
 			photos.push(
 				await stagePhoto(library, tinyJpeg(6 * number + slot), { id: `photo-${number}-${slot}`, ...measured }),
 			);

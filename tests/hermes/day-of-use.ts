@@ -19,15 +19,15 @@ async function workTheLibrary(library, seen) {
 	async function photo(seed) {
 		const fingerprint = Float32Array.from({ length: 256 }, (_, index) => (((index * seed) % 17) - 8) / 64);
 		const path = await library.photoFiles.stage(new Uint8Array([seed]));
-		const print = { fingerprint, hash64: hashOf(fingerprint) };
+		const signature = { fingerprint, hash64: hashOf(fingerprint) };
 		return {
 			id: library.newId(),
 			path,
 			width: 4,
 			height: 3,
 			createdAt: now().toISOString(),
-			print,
-			printVersion: FINGERPRINT_VERSION,
+			signature,
+			signatureVersion: FINGERPRINT_VERSION,
 		};
 	}
 	const typed = (fields) => readForm({ ...formOf({ id: library.newId() }), ...fields });
@@ -46,7 +46,7 @@ async function workTheLibrary(library, seen) {
 
 	const unknown = await photo(5);
 	await beginSession(library, unknown);
-	seen.push(await identify(library, unknown), chooseFingerprints(await library.prints(), unknown.print));
+	seen.push(await identify(library, unknown), chooseFingerprints(await library.signatures(), unknown.signature));
 	await stepQuantity(library, saved.id, 1);
 	await deleteKey(library, saved.id);
 	await finishDelete(library, saved.id);

@@ -6,7 +6,7 @@ import { findDuplicates } from "@/core/library/duplicates";
 import { deleteKey, undoDelete } from "@/core/library/edit-keys";
 import { keyFieldsRule } from "@/core/library/fields";
 import { beginSession, identify } from "@/core/library/identify";
-import { countWaitingPhotos, isPictureOnly, measurePhoto, remakeSomePrints } from "@/core/library/measure-photos";
+import { countWaitingPhotos, isPictureOnly, measurePhoto, remakeSomeSignatures } from "@/core/library/measure-photos";
 import { mergeDraft } from "@/core/library/merge-draft";
 import { FINGERPRINT_VERSION } from "@/core/recognition/fingerprint";
 import { addKey, draftOf, openTestLibrary, stagePhoto } from "@/tests/support/library";
@@ -38,18 +38,18 @@ test("scans follow saves and deletes, and read nothing while the library is unch
 test("fingerprints of another version are never compared, and are remade across a restart", async () => {
 	const first = await openTestLibrary();
 	const unknown = await measured(first, "k001-guided");
-	const foreign = { print: unknown.print, printVersion: FINGERPRINT_VERSION + 1 };
+	const foreign = { signature: unknown.signature, signatureVersion: FINGERPRINT_VERSION + 1 };
 	const stranger = await addKey(first, { photos: [await stagePhoto(first, jpeg("k090-library"), foreign)] });
 	for (let count = 0; count < 8; count++) await addKey(first, { photos: [await stagePhoto(first, new Uint8Array(9))] });
 	const right = await addKey(first, { photos: [await stagePhoto(first, jpeg("k001-library"))] });
 	const { updatedAt } = await findKey(first, right.id);
 	expect(await found(first, unknown)).toEqual([]);
 
-	await remakeSomePrints(first, noPause);
+	await remakeSomeSignatures(first, noPause);
 	await first.close();
 	const library = await openTestLibrary({ folder: first.folder });
 	expect(await countWaitingPhotos(library)).toBe(2);
-	while (await remakeSomePrints(library, noPause));
+	while (await remakeSomeSignatures(library, noPause));
 	expect(await found(library, unknown)).toEqual([right.id]);
 	expect(await findKey(library, right.id)).toMatchObject({ updatedAt });
 	expect((await findKey(library, stranger.id)).photos.some(isPictureOnly)).toBe(false);

@@ -20,8 +20,11 @@ async function restart(library) {
 
 test("a key comes back after a restart as it was saved, awkward text and all", async () => {
 	const library = await openTestLibrary();
-	const print = { fingerprint: Float32Array.from({ length: 256 }, Math.cos), hash64: "00ff00ff00ff00ff" };
-	const photos = [await stagePhoto(library, BYTES), await stagePhoto(library, BYTES, { print, printVersion: 1 })];
+	const signature = { fingerprint: Float32Array.from({ length: 256 }, Math.cos), hash64: "00ff00ff00ff00ff" };
+	const photos = [
+		await stagePhoto(library, BYTES),
+		await stagePhoto(library, BYTES, { signature, signatureVersion: 1 }),
+	];
 	const fields = { label: "'); DROP TABLE keys; -- 🔑", code: "007", notes: "a\nb", tags: ["z", "A"] };
 	const { id } = await addKey(library, { ...fields, photos, primaryPhotoId: photos[1].id });
 	const saved = draftOfKey(await findKey(await restart(library), id));
@@ -149,7 +152,7 @@ test("a database of version 1 opens whole", async () => {
 		{ label: "Shed padlock", code: "A12", quantity: 2, notes: "Hook 4", tagIds: [tags[1].id, tags[0].id] },
 	]);
 	expect(keys[1].photos).toMatchObject([
-		{ printVersion: 1, print: { hash64: "0123456789abcdef", fingerprint: new Float32Array(256).fill(0.0625) } },
-		{ id: keys[1].primaryPhotoId, printVersion: null, print: null },
+		{ signatureVersion: 1, signature: { hash64: "0123456789abcdef", fingerprint: new Float32Array(256).fill(0.0625) } },
+		{ id: keys[1].primaryPhotoId, signatureVersion: null, signature: null },
 	]);
 });

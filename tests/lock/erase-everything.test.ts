@@ -9,11 +9,11 @@ import { addKey, openTestLibrary, stagePhoto } from "@/tests/support/library";
 
 const SECRET = "vault";
 const bytes = new TextEncoder().encode(SECRET);
-const print = { fingerprint: new Float32Array(256).fill(1 / 16), hash64: "0123456789abcdef" };
+const signature = { fingerprint: new Float32Array(256).fill(1 / 16), hash64: "0123456789abcdef" };
 
 async function fill(library) {
 	for (let i = 0; i < 30; i++) {
-		const photos = [await stagePhoto(library, bytes, { print, printVersion: FINGERPRINT_VERSION })];
+		const photos = [await stagePhoto(library, bytes, { signature, signatureVersion: FINGERPRINT_VERSION })];
 		const key = await addKey(library, { label: `${SECRET} ${i}`, tags: [SECRET], notes: SECRET.repeat(90), photos });
 		if (i === 0) await deleteKey(library, key.id);
 	}
@@ -35,12 +35,12 @@ test.each(["DELETE", "WAL"])("Delete all data leaves nothing readable in %s jour
 	const library = await openTestLibrary();
 	await library.read((sql) => sql.exec(`PRAGMA journal_mode = ${mode}`));
 	await fill(library);
-	expect(await library.prints()).toHaveLength(29);
+	expect(await library.signatures()).toHaveLength(29);
 
 	await eraseEverything(library);
 
 	expectNoTrace(library);
-	expect(await library.prints()).toEqual([]);
+	expect(await library.signatures()).toEqual([]);
 	await addKey(library);
 	expect(await library.read(countKeys)).toBe(1);
 });

@@ -1,6 +1,6 @@
 import { rankDeeply } from "@/core/recognition/deep/rank-deeply";
-import { decodeJpeg } from "@/core/recognition/pixels";
-import { DUPLICATE_SCORE, rankKeys, scorePrints, SURE_SCORE } from "@/core/recognition/score";
+import { decodeJpeg } from "@/core/recognition/image/pixels";
+import { DUPLICATE_SCORE, rankKeys, scoreSignatures, SURE_SCORE } from "@/core/recognition/score";
 import { jpegOf, NAMES, read, readAltered } from "./support";
 
 const DIMPLE_KEYS = ["k094", "k096"];
@@ -12,11 +12,11 @@ let library;
 
 beforeAll(async () => {
 	library = [];
-	for (const name of cutKeys("library")) library.push({ ...(await read(name)).print, keyId: name.slice(0, 4) });
+	for (const name of cutKeys("library")) library.push({ ...(await read(name)).signature, keyId: name.slice(0, 4) });
 });
 
-function expectSureOf(name, { print }) {
-	const sure = rankKeys(print, library, SURE_SCORE).map((match) => match.keyId);
+function expectSureOf(name, { signature }) {
+	const sure = rankKeys(signature, library, SURE_SCORE).map((match) => match.keyId);
 	expect(sure).toEqual([name.slice(0, 4)]);
 }
 
@@ -25,14 +25,14 @@ test.each([...cutKeys("guided"), ...cutKeys("ring")])("%s is named, and no other
 );
 
 test.each(cutKeys("casual"))("%s ranks its key first", async (name) => {
-	const [first, ...others] = rankKeys((await read(name)).print, library);
+	const [first, ...others] = rankKeys((await read(name)).signature, library);
 	expect(first.keyId).toBe(name.slice(0, 4));
 	expect(others.filter((match) => match.score >= SURE_SCORE)).toEqual([]);
 });
 
 test("no two keys pass for duplicates, not even two that differ at one cut", () => {
 	for (const key of library)
-		expect(library.filter((other) => scorePrints(key, other) >= DUPLICATE_SCORE)).toEqual([key]);
+		expect(library.filter((other) => scoreSignatures(key, other) >= DUPLICATE_SCORE)).toEqual([key]);
 });
 
 describe.each(["k002-guided", "k026-guided", "k090-guided"])("%s", (name) => {

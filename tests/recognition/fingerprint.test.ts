@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { basename, join } from "node:path";
 import fc from "fast-check";
 import { FINGERPRINT_VERSION, hashOf } from "@/core/recognition/fingerprint";
-import { isTooClose, rankKeys, scorePrints } from "@/core/recognition/score";
+import { isTooClose, rankKeys, scoreSignatures } from "@/core/recognition/score";
 import { scratchFolder } from "@/tests/support/library";
 import { hasHermes, runOnHermes } from "@/tools/hermes";
 import { altered, jpegOf, pathOf, read } from "./support";
@@ -14,7 +14,7 @@ const parseLines = (text) =>
 		.split("\n")
 		.map((line) => JSON.parse(line));
 
-function expectSamePrint(actual, expected) {
+function expectSameSignature(actual, expected) {
 	expect(Math.max(...expected.fingerprint.map((value, at) => Math.abs(value - actual.fingerprint[at])))).toBeLessThan(
 		1e-4,
 	);
@@ -27,18 +27,18 @@ test("fingerprints are as they were frozen for this version", async () => {
 		readFileSync(join(__dirname, `../fixtures/fingerprints/version-${FINGERPRINT_VERSION}.jsonl`), "utf8"),
 	);
 	expect(frozen.length).toBeGreaterThan(3);
-	for (const line of frozen) expectSamePrint((await read(basename(line.file, ".jpg"))).print, line);
+	for (const line of frozen) expectSameSignature((await read(basename(line.file, ".jpg"))).signature, line);
 });
 
 (hasHermes ? test : test.skip)("Hermes and Node give matching fingerprints", async () => {
 	const names = ["k000-casual", "k090-library", "k094-guided"];
-	const prints = JSON.parse(
+	const signatures = JSON.parse(
 		await runOnHermes(
 			join(__dirname, "on-hermes.ts"),
 			names.map((name) => [...jpegOf(name)]),
 		),
 	);
-	for (const [index, name] of names.entries()) expectSamePrint(prints[index], (await read(name)).print);
+	for (const [index, name] of names.entries()) expectSameSignature(signatures[index], (await read(name)).signature);
 });
 
 test("the command prints a line a photo, reads any size and turn, and refuses what is no photo", async () => {
@@ -53,8 +53,8 @@ test("the command prints a line a photo, reads any size and turn, and refuses wh
 	});
 	const lines = parseLines(stdout);
 	expect(lines.map((line) => [line.file, "refused" in line])).toEqual(files.map((file, index) => [file, index > 1]));
-	expectSamePrint(lines[0], (await read("k002-guided")).print);
-	expect(scorePrints(lines[0], lines[1])).toBeGreaterThan(0.9);
+	expectSameSignature(lines[0], (await read("k002-guided")).signature);
+	expect(scoreSignatures(lines[0], lines[1])).toBeGreaterThan(0.9);
 });
 
 test("the score is 0.7 of the cosine and 0.3 of the hash bits that agree", () => {
@@ -66,7 +66,7 @@ test("the score is 0.7 of the cosine and 0.3 of the hash bits that agree", () =>
 			Math.hypot(...vectors[0]) /
 			Math.hypot(...vectors[1]);
 		const hamming = (BigInt(`0x${a.hash64}`) ^ BigInt(`0x${b.hash64}`)).toString(2).replaceAll("0", "").length;
-		expect(scorePrints(a, b)).toBeCloseTo(0.7 * cosine + 0.3 * (1 - hamming / 64), 6);
+		expect(scoreSignatures(a, b)).toBeCloseTo(0.7 * cosine + 0.3 * (1 - hamming / 64), 6);
 		expect(
 			rankKeys(a, [
 				{ ...b, keyId: "k" },

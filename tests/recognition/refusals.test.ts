@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import sharp from "sharp";
 import { rankDeeply } from "@/core/recognition/deep/rank-deeply";
-import { decodeJpeg } from "@/core/recognition/pixels";
+import { decodeJpeg } from "@/core/recognition/image/pixels";
 import { readKey } from "@/core/recognition/read-key";
 import { altered, NAMES, read, readAltered } from "./support";
 
@@ -41,7 +41,7 @@ test("two keys are refused, on the phone and online", async () => {
 		await altered(KEY, (image) => image.resize(680).extend({ bottom: 510, extendWith: "mirror" })),
 	);
 	expect(await readKey(pixels)).toMatchObject({ reason: "several-keys" });
-	expect(await rankDeeply(pixels, [{ ...(await read(KEY)).print, keyId: "a" }])).toEqual([]);
+	expect(await rankDeeply(pixels, [{ ...(await read(KEY)).signature, keyId: "a" }])).toEqual([]);
 });
 
 test("any picture gives a finite fingerprint or a refusal", () => {
@@ -57,7 +57,7 @@ test("any picture gives a finite fingerprint or a refusal", () => {
 			.raw()
 			.toBuffer({ resolveWithObject: true });
 		const reading = await readKey({ ...info, data });
-		expect(reading.ok ? Math.hypot(...reading.print.fingerprint) : 1).toBeCloseTo(1);
+		expect(reading.ok ? Math.hypot(...reading.signature.fingerprint) : 1).toBeCloseTo(1);
 	}
 	const side = fc.oneof(fc.integer({ min: 1, max: 1024 }), fc.constantFrom(768, 1024));
 	return fc.assert(fc.asyncProperty(fc.array(blot, { maxLength: 12 }), side, side, holds), { seed: 3, numRuns: 40 });

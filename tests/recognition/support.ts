@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import sharp from "sharp";
-import { decodeJpeg } from "@/core/recognition/pixels";
+import { decodeJpeg } from "@/core/recognition/image/pixels";
 import { readKey } from "@/core/recognition/read-key";
 
 const FOLDER = join(__dirname, "../fixtures/photos");

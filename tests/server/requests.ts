@@ -1,19 +1,22 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { decodeJpeg } from "@/core/recognition/pixels";
+import { decodeJpeg } from "@/core/recognition/image/pixels";
 import { readKey } from "@/core/recognition/read-key";
 
 export const photo = (name) => readFileSync(join(__dirname, "../fixtures/photos", `${name}.jpg`));
 
-async function printOf(jpeg) {
+async function signatureOf(jpeg) {
 	const reading = await readKey(decodeJpeg(jpeg));
-	return reading.ok ? reading.print : null;
+	return reading.ok ? reading.signature : null;
 }
 
 /** The fingerprints of some keys' library photos, as the API takes them. */
 export const fingerprintsOf = (...keyIds) =>
 	Promise.all(
-		keyIds.map(async (keyId) => ({ keyId, fingerprint: [...(await printOf(photo(`${keyId}-library`))).fingerprint] })),
+		keyIds.map(async (keyId) => ({
+			keyId,
+			fingerprint: [...(await signatureOf(photo(`${keyId}-library`))).fingerprint],
+		})),
 	);
 
 /** Bytes go as files, text as it is, anything else as JSON; an undefined part is left out. */

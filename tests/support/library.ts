@@ -34,9 +34,18 @@ export async function addKey(library, fields = {}) {
 	return draft;
 }
 
-/** A photo ready to be saved with a key; without a print it waits for its fingerprint. */
+/** A photo ready to be saved with a key; without a signature it waits for its fingerprint. */
 export async function stagePhoto(library, bytes, fields = {}) {
 	const path = await library.photoFiles.stage(bytes);
 	const createdAt = library.now().toISOString();
-	return { id: library.newId(), path, width: 1024, height: 768, createdAt, print: null, printVersion: null, ...fields };
+	return {
+		id: library.newId(),
+		path,
+		width: 1024,
+		height: 768,
+		createdAt,
+		signature: null,
+		signatureVersion: null,
+		...fields,
+	};
 }

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import type { Command } from "commander";
-import { decodeJpeg, type Pixels } from "@/core/recognition/pixels";
+import { decodeJpeg, type Pixels } from "@/core/recognition/image/pixels";
 import { readKey } from "@/core/recognition/read-key";
 import { preparePhoto } from "@/tools/node/photo-file";
 
@@ -21,7 +21,7 @@ async function fingerprintFile(file: string): Promise<Line> {
 	}
 	const reading = await readKey(pixels);
 	if (!reading.ok) return { file, refused: reading.reason };
-	return { file, fingerprint: Array.from(reading.print.fingerprint), hash64: reading.print.hash64 };
+	return { file, fingerprint: Array.from(reading.signature.fingerprint), hash64: reading.signature.hash64 };
 }
 
 export function addFingerprintCommand(program: Command): void {

@@ -3,7 +3,7 @@
 // The fine model learns from what the coarse one traces. Either changes fingerprints, so raise FINGERPRINT_VERSION.
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { COARSE, FINE } from "@/core/recognition/trace";
+import { COARSE, FINE } from "@/core/recognition/trace/trace-key";
 import { Dice } from "./dice";
 import { fitNetwork } from "./network";
 import { samplesOf } from "./samples";
@@ -22,7 +22,7 @@ async function fit(name: string) {
 	const dice = new Dice(1);
 	const samples: Float32Array[][] = [];
 	for (let seed = 0; seed < SCENES; seed++) samples.push(samplesOf(await drawScene(seed), pass, dice));
-	const file = join(__dirname, `../../core/recognition/${name}-model.ts`);
+	const file = join(__dirname, `../../core/recognition/trace/${name}-model.ts`);
 	writeFileSync(file, sourceOf(name, fitNetwork(samples.flat(), size, dice)));
 }
 

@@ -1,4 +1,4 @@
-import type { Point } from "@/core/recognition/geometry";
+import type { Point } from "@/core/recognition/math/geometry";
 import type { Dice } from "./dice";
 
 export const WIDTH = 704;

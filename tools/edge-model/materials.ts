@@ -1,4 +1,4 @@
-import { clamp } from "@/core/recognition/numbers";
+import { clamp } from "@/core/recognition/math/numbers";
 import type { Dice } from "./dice";
 import { smoothNoise } from "./layers";
 import type { KeyShape } from "./shapes";

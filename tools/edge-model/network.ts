@@ -1,4 +1,4 @@
-import { CUE_COUNT } from "@/core/recognition/cues";
+import { FEATURE_COUNT } from "@/core/recognition/trace/features";
 import type { Dice } from "./dice";
 
 interface Size {
@@ -65,7 +65,7 @@ export function fitNetwork(samples: Float32Array[], size: Size, dice: Dice): Net
 		last: layer(2, size.first + size.second + 1, spread),
 	});
 	const [network, slopes] = [make(0.25), make(0)];
-	const prunable = { first: CUE_COUNT, second: size.first, last: 0 };
+	const prunable = { first: FEATURE_COUNT, second: size.first, last: 0 };
 	const weights = (["first", "second", "last"] as const).flatMap((name) =>
 		network[name].flatMap((unit, n) =>
 			Array.from(unit, (_, at) => ({

@@ -1,14 +1,14 @@
-import { type Band, layBands } from "@/core/recognition/bands";
-import { visitCells } from "@/core/recognition/cues";
-import { distance, type Point, profileOf, toFrame } from "@/core/recognition/geometry";
-import { guessKeys } from "@/core/recognition/guess";
-import { decodeJpeg } from "@/core/recognition/pixels";
-import { poseKey } from "@/core/recognition/pose";
-import type { Sketch } from "@/core/recognition/sketch";
-import { sampleStrip } from "@/core/recognition/strip";
-import { readSurface } from "@/core/recognition/surface";
-import { makeThumbnail } from "@/core/recognition/thumbnail";
-import { COARSE, type Pass, traceKey } from "@/core/recognition/trace";
+import { type Band, layBands } from "@/core/recognition/trace/bands";
+import { visitCells } from "@/core/recognition/trace/features";
+import { distance, type Point, profileOf, toFrame } from "@/core/recognition/math/geometry";
+import { locateKeys } from "@/core/recognition/locate/locate-keys";
+import { decodeJpeg } from "@/core/recognition/image/pixels";
+import { poseKey } from "@/core/recognition/trace/pose";
+import type { Sketch } from "@/core/recognition/locate/sketch";
+import { sampleStrip } from "@/core/recognition/trace/strip";
+import { readSurface } from "@/core/recognition/locate/surface";
+import { makeOverview } from "@/core/recognition/image/overview";
+import { COARSE, type Pass, traceKey } from "@/core/recognition/trace/trace-key";
 import type { Dice } from "./dice";
 import type { Scene } from "./scene";
 
@@ -39,11 +39,11 @@ function distancesFrom(outline: Point[], { frame, rows, outer, firstY, inward }:
 	return distances;
 }
 
-/** Cells of a scene as `pass` would meet them: their cues and conditions, then the truth of edge and of metal. */
+/** Cells of a scene as `pass` would meet them: their features and conditions, then the truth of edge and of metal. */
 export function samplesOf({ jpeg, truth }: Scene, pass: Pass, dice: Dice): Float32Array[] {
 	const pixels = decodeJpeg(jpeg);
-	const thumbnail = makeThumbnail(pixels);
-	const surface = readSurface(thumbnail);
+	const overview = makeOverview(pixels);
+	const surface = readSurface(overview);
 	const span = distance(truth.neck, truth.tip);
 	const ifNearTruth = (sketch?: Sketch) =>
 		sketch && distance(sketch.tip, truth.tip) < 0.25 * span && distance(sketch.neck, truth.neck) < 0.3 * span
@@ -53,19 +53,21 @@ export function samplesOf({ jpeg, truth }: Scene, pass: Pass, dice: Dice): Float
 	// Where the key is not found, a slightly misplaced truth stands in, so that the hardest scenes still teach.
 	const [dx, dy] = [dice.spread(0.02 * span), dice.spread(0.03 * span)];
 	const misplaced = { ...truth, outline: truth.outline.map(({ x, y }) => ({ x: x + dx, y: y + dy })) };
-	const rough = ifNearTruth(guessKeys(thumbnail).at(0)?.sketch) ?? misplaced;
+	const rough = ifNearTruth(locateKeys(overview).at(0)?.sketch) ?? misplaced;
 	const sketch = pass === COARSE ? rough : ifNearTruth(poseKey(traceKey(pixels, surface, rough, COARSE)));
 
 	const samples: Float32Array[] = [];
 	for (const band of sketch ? layBands(sketch, pass) : []) {
 		const distances = distancesFrom(truth.outline, band);
 		const { top, bottom } = profileOf(truth.outline, band.frame, band.outer.length);
-		visitCells(sampleStrip(pixels, surface, band), band, (conditions) => (cell, cues) => {
+		visitCells(sampleStrip(pixels, surface, band), band, (conditions) => (cell, features) => {
 			if (!dice.chance(SHARE_KEPT * (distances[cell] < 1 ? EDGE_FAVOUR : 1))) return false;
 			const column = Math.floor(cell / band.rows);
 			const y = band.firstY + band.inward * (cell % band.rows);
 			const edge = Math.exp(-distances[cell] / (2 * EDGE_SPREAD ** 2));
-			samples.push(Float32Array.from([...cues, ...conditions, edge, Number(y > top[column] && y < bottom[column])]));
+			samples.push(
+				Float32Array.from([...features, ...conditions, edge, Number(y > top[column] && y < bottom[column])]),
+			);
 			return false;
 		});
 	}

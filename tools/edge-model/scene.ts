@@ -1,6 +1,6 @@
 import sharp from "sharp";
-import { type Frame, type Point, toFrame, toPhoto } from "@/core/recognition/geometry";
-import type { Sketch } from "@/core/recognition/sketch";
+import { type Frame, type Point, toFrame, toPhoto } from "@/core/recognition/math/geometry";
+import type { Sketch } from "@/core/recognition/locate/sketch";
 import { Dice } from "./dice";
 import { blurred, coverOf, HEIGHT, type Layer, smoothNoise, WIDTH } from "./layers";
 import { type Colour, inventMetal, inventSurface, tinted } from "./materials";

@@ -1,4 +1,4 @@
-import type { Point } from "@/core/recognition/geometry";
+import type { Point } from "@/core/recognition/math/geometry";
 import type { Dice } from "./dice";
 
 /** A made-up key in millimetres, after no maker's blank. The blade runs from x = 0 to its `length`, about y = 0. */

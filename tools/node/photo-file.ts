@@ -1,5 +1,5 @@
 import { MAX_SOURCE_MEGAPIXELS, PHOTO_QUALITY } from "@/core/library/jpeg";
-import { PHOTO_EDGE } from "@/core/recognition/pixels";
+import { PHOTO_EDGE } from "@/core/recognition/image/pixels";
 
 /**
  * Does on Node what the phone's image manipulator does: upright, 1024 px at most, a JPEG with no EXIF. A photo that is

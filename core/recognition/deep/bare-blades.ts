@@ -1,10 +1,10 @@
-import { findThings } from "@/core/recognition/find";
-import { frameBetween, type Point, toFrame, toPhoto } from "@/core/recognition/geometry";
-import { mean, quantile } from "@/core/recognition/numbers";
-import { oddnessOf, standingOut } from "@/core/recognition/oddness";
-import type { Sketch } from "@/core/recognition/sketch";
-import type { Surface } from "@/core/recognition/surface";
-import type { Thumbnail } from "@/core/recognition/thumbnail";
+import { findBlobs } from "@/core/recognition/locate/blobs";
+import { frameBetween, type Point, toFrame, toPhoto } from "@/core/recognition/math/geometry";
+import { mean, quantile } from "@/core/recognition/math/numbers";
+import { foregroundOf, standingOut } from "@/core/recognition/locate/foreground";
+import type { Sketch } from "@/core/recognition/locate/sketch";
+import type { Surface } from "@/core/recognition/locate/surface";
+import type { Overview } from "@/core/recognition/image/overview";
 
 const MOST_BLADES = 3;
 /** Lengths over widths. */
@@ -30,9 +30,9 @@ function axisOf(points: Point[]) {
 	return { ends: [toPhoto(frame, first, 0), toPhoto(frame, last, 0)], length: last - first, width };
 }
 
-/** For a head in the table's own colour: takes each long thing for a blade, and tries a usual head at either end. */
-export function sketchesFromBlades(thumbnail: Thumbnail, surface: Surface): Sketch[] {
-	return findThings(standingOut(oddnessOf(thumbnail, surface), 1), thumbnail.cell)
+/** For a head in the table's own colour: takes each long blob for a blade, and tries a usual head at either end. */
+export function sketchesFromBlades(overview: Overview, surface: Surface): Sketch[] {
+	return findBlobs(standingOut(foregroundOf(overview, surface), 1), overview.cell)
 		.map(({ points }) => axisOf(points))
 		.filter(({ length, width }) => length > BLADE_SHAPE.least * width && length < BLADE_SHAPE.most * width)
 		.slice(0, MOST_BLADES)

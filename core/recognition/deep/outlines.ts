@@ -1,15 +1,15 @@
 import { DOUBTFUL_LIKENESS, LEAST_LIKENESS } from "@/core/recognition/faults";
-import { distance, frameBetween, toFrame, toPhoto } from "@/core/recognition/geometry";
-import { type Guess, guessKeys } from "@/core/recognition/guess";
-import type { Pixels } from "@/core/recognition/pixels";
-import { type PosedKey, poseKey } from "@/core/recognition/pose";
-import type { Sketch } from "@/core/recognition/sketch";
-import { readSurface, type Surface } from "@/core/recognition/surface";
-import { makeThumbnail } from "@/core/recognition/thumbnail";
-import { COARSE, FINE, type Pass, traceKey } from "@/core/recognition/trace";
+import { distance, frameBetween, toFrame, toPhoto } from "@/core/recognition/math/geometry";
+import { type Candidate, locateKeys } from "@/core/recognition/locate/locate-keys";
+import type { Pixels } from "@/core/recognition/image/pixels";
+import { type PosedKey, poseKey } from "@/core/recognition/trace/pose";
+import type { Sketch } from "@/core/recognition/locate/sketch";
+import { readSurface, type Surface } from "@/core/recognition/locate/surface";
+import { makeOverview } from "@/core/recognition/image/overview";
+import { COARSE, FINE, type Pass, traceKey } from "@/core/recognition/trace/trace-key";
 import { sketchesFromBlades } from "./bare-blades";
 
-const MOST_GUESSES = 3;
+const MOST_CANDIDATES = 3;
 /** Less plain than this, a trace has followed the table's grain. */
 const LEAST_CLARITY = 0.7;
 const WIDE: Pass = { ...COARSE, outward: 1.1 };
@@ -22,15 +22,15 @@ const FINE_PASSES: Pass[] = [
 	{ ...FINE, columnsPerBlade: 360 },
 ];
 
-function distinct(guesses: Guess[]): Guess[] {
-	const kept: Guess[] = [];
-	for (const guess of guesses) {
-		const { neck, tip, width } = guess.limb;
-		const repeats = ({ limb }: Guess) =>
+function distinct(candidates: Candidate[]): Candidate[] {
+	const kept: Candidate[] = [];
+	for (const candidate of candidates) {
+		const { neck, tip, width } = candidate.limb;
+		const repeats = ({ limb }: Candidate) =>
 			distance(limb.tip, tip) + distance(limb.neck, neck) + 2 * Math.abs(limb.width - width) < 0.5 * width;
-		if (guess.likeness >= LEAST_LIKENESS / 2 && !kept.some(repeats)) kept.push(guess);
+		if (candidate.likeness >= LEAST_LIKENESS / 2 && !kept.some(repeats)) kept.push(candidate);
 	}
-	return kept.slice(0, MOST_GUESSES);
+	return kept.slice(0, MOST_CANDIDATES);
 }
 
 /** The sketch with its blade widened, for when a side that is as bright as the table was left out of it. */
@@ -44,13 +44,13 @@ function widened({ outline, neck, tip }: Sketch, width: number): Sketch {
 
 /** Every outline that the photo could be said to show, however doubtful. */
 export function outlinesOf(pixels: Pixels): PosedKey[] {
-	const thumbnail = makeThumbnail(pixels);
-	const guesses = distinct([...guessKeys(thumbnail).slice(0, 1), ...guessKeys(thumbnail, true)]);
+	const overview = makeOverview(pixels);
+	const candidates = distinct([...locateKeys(overview).slice(0, 1), ...locateKeys(overview, true)]);
 	const followOn = (surface: Surface) => (from: Sketch | undefined, pass: Pass) => {
 		const trace = from && traceKey(pixels, surface, from, pass);
 		return trace && trace.clarity >= LEAST_CLARITY ? poseKey(trace) : undefined;
 	};
-	const outlines = guesses.flatMap(({ sketch, surface, limb }, place) => {
+	const outlines = candidates.flatMap(({ sketch, surface, limb }, place) => {
 		const follow = followOn(surface);
 		const rough = follow(sketch, COARSE);
 		if (place > 0) return follow(rough, FINE) ?? [];
@@ -59,11 +59,11 @@ export function outlinesOf(pixels: Pixels): PosedKey[] {
 			(outline) => outline ?? [],
 		);
 	});
-	if (outlines.length > 0 && guesses[0].likeness > DOUBTFUL_LIKENESS) return outlines;
+	if (outlines.length > 0 && candidates[0].likeness > DOUBTFUL_LIKENESS) return outlines;
 
-	const surface = readSurface(thumbnail);
+	const surface = readSurface(overview);
 	const follow = followOn(surface);
 	return outlines.concat(
-		sketchesFromBlades(thumbnail, surface).flatMap((sketch) => follow(follow(sketch, COARSE), FINE) ?? []),
+		sketchesFromBlades(overview, surface).flatMap((sketch) => follow(follow(sketch, COARSE), FINE) ?? []),
 	);
 }

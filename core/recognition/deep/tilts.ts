@@ -1,5 +1,5 @@
-import { frameBetween, type Point, toFrame, toPhoto } from "@/core/recognition/geometry";
-import { type PosedKey, poseKey } from "@/core/recognition/pose";
+import { frameBetween, type Point, toFrame, toPhoto } from "@/core/recognition/math/geometry";
+import { type PosedKey, poseKey } from "@/core/recognition/trace/pose";
 
 /** Moves a point given in blade lengths from the neck. */
 type Correction = (point: Point) => Point;

@@ -1,9 +1,0 @@
-import { Stack } from "expo-router";
-import { useBackgroundWork } from "@/hooks/useBackgroundWork";
-import { useColors } from "./theme";
-
-export function Routes() {
-	const { ground } = useColors();
-	useBackgroundWork();
-	return <Stack screenOptions={{ headerShown: false, animation: "none", contentStyle: { backgroundColor: ground } }} />;
-}

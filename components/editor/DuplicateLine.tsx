@@ -1,0 +1,35 @@
+import { StyleSheet, View } from "react-native";
+import { type DuplicateCandidate, looksAlike } from "@/core/library/duplicates";
+import { useReading } from "@/hooks/useReading";
+import { SHAPE_ONLY } from "@/components/capture/advice";
+import { KeyLine, openKey } from "@/components/ui/KeyLine";
+import { Row } from "@/components/ui/Row";
+import { TextAction } from "@/components/ui/TextAction";
+import { SPACE } from "@/components/ui/theme";
+import { Words } from "@/components/ui/Words";
+
+export function DuplicateLine({ candidate, onMerge }: { candidate: DuplicateCandidate; onMerge(): void }) {
+	const { card, sameCode, likeness } = candidate;
+	const reading = useReading(looksAlike(candidate) ? likeness?.photoPath : undefined);
+	const byPhoto = reading?.ok && reading.shapeOnly ? SHAPE_ONLY : "The photos match.";
+	return (
+		<View style={styles.candidate}>
+			<KeyLine card={card} score={likeness?.score} />
+			<Words size="small">
+				{[sameCode && "Same code.", looksAlike(candidate) && byPhoto].filter(Boolean).join(" ")}
+			</Words>
+			<Row>
+				<TextAction size="title" label={`Merge into ${card.label}`} onPress={onMerge}>
+					Merge
+				</TextAction>
+				<TextAction size="title" label={`Open ${card.label}`} onPress={() => openKey(card.id)}>
+					Open
+				</TextAction>
+			</Row>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	candidate: { gap: SPACE.tight },
+});
