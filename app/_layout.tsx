@@ -10,7 +10,10 @@ import { LibraryGate } from "@/components/root/LibraryGate";
 import { LockGate } from "@/components/root/LockGate";
 import { Routes } from "@/components/root/Routes";
 import { FONT, useColors } from "@/components/ui/theme";
+import { startErrorLog } from "@/stores/error-log";
 import { queryClient } from "@/stores/queries";
+
+startErrorLog();
 
 export default function Layout() {
 	const { ground } = useColors();

@@ -1,3 +1,4 @@
+import { logError } from "./error-log";
 import type { KeyValueStore } from "./ports";
 import { createQueue } from "./queue";
 
@@ -10,8 +11,9 @@ export function createHistory<Entry>(name: string, limit = 100) {
 		try {
 			const entries: unknown = JSON.parse(stored ?? "[]");
 			return Array.isArray(entries) ? entries : [];
-		} catch {
+		} catch (error) {
 			// A garbled list must not keep anyone from making the next export.
+			logError("read a history", error);
 			return [];
 		}
 	}

@@ -1,4 +1,5 @@
 import { useRef, useState } from "react";
+import { logError } from "@/core/error-log";
 import { messageOf } from "@/core/failure";
 
 /** Runs what a tap asks for, and turns a failure into a message. */
@@ -13,6 +14,7 @@ export function useAction() {
 		try {
 			await job();
 		} catch (thrown) {
+			logError("action", thrown);
 			setError(messageOf(thrown));
 		}
 	}

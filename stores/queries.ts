@@ -1,7 +1,10 @@
-import { QueryClient } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+import { logged } from "@/core/error-log";
 
 // Reads come from this device, so they go on offline and stay fresh until the library says that it changed.
 export const queryClient = new QueryClient({
+	queryCache: new QueryCache({ onError: logged("query") }),
+	mutationCache: new MutationCache({ onError: logged("mutation") }),
 	defaultOptions: {
 		queries: { networkMode: "always", staleTime: Infinity, retry: false },
 		mutations: { networkMode: "always" },
