@@ -17,6 +17,13 @@ const NEEDLESS_PERMISSIONS = [
 	"ACCESS_WIFI_STATE",
 ];
 
+/** 1.2.3 gives 1020300. A store takes each number once, so BUILD counts further uploads of one version. */
+function buildNumber(): number {
+	const parts = [...version.split("."), process.env.BUILD || "0"];
+	if (!parts.every((part) => /^\d\d?$/.test(part))) throw new Error("BUILD and each part of the version are 0 to 99.");
+	return parts.reduce((number, part) => number * 100 + Number(part), 0);
+}
+
 export default (): ExpoConfig => ({
 	name: "Key Library",
 	slug: "key-library",
@@ -26,9 +33,10 @@ export default (): ExpoConfig => ({
 	userInterfaceStyle: "dark",
 	backgroundColor: BLACK,
 	icon: "./assets/images/icon.png",
-	ios: { bundleIdentifier: APP_ID },
+	ios: { bundleIdentifier: APP_ID, buildNumber: String(buildNumber()) },
 	android: {
 		package: APP_ID,
+		versionCode: buildNumber(),
 		allowBackup: false,
 		softwareKeyboardLayoutMode: "resize",
 		blockedPermissions: NEEDLESS_PERMISSIONS.map((name) => `android.permission.${name}`),
@@ -40,8 +48,11 @@ export default (): ExpoConfig => ({
 	},
 	web: { output: "single", favicon: "./assets/images/favicon.png" },
 	plugins: [
+		// An app built with the iOS 27 SDK is stopped at launch unless it has a scene manifest.
+		["expo-build-properties", { ios: { enableSceneSupport: true } }],
 		["expo-router", { sitemap: false }],
 		["expo-splash-screen", { backgroundColor: BLACK, image: "./assets/images/mark.png", imageWidth: 200 }],
+		// On Android the scanner stays out only if the camera is built from source: see `expo.autolinking` in package.json.
 		[
 			"expo-camera",
 			{ cameraPermission, microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
@@ -58,6 +69,7 @@ export default (): ExpoConfig => ({
 		["expo-secure-store", { faceIDPermission, configureAndroidBackup: false }],
 		["expo-status-bar", { hidden: true }],
 		"react-native-quick-crypto",
+		"./plugins/no-code-scanner",
 		"./plugins/no-system-backups",
 	],
 	experiments: { typedRoutes: true },

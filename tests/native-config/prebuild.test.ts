@@ -10,8 +10,12 @@ const xml = (path) => XML.readXMLAsync({ path: join(project, path) });
 const MAIN = "android/app/src/main";
 
 function expo(command, variables = {}) {
-	const env = { ...process.env, EXPO_OFFLINE: "1", CI: "1", ANALYSIS_URL: "", ...variables };
-	return execFileSync(process.execPath, [resolve("node_modules/expo/bin/cli"), ...command], { cwd: project, env });
+	const env = { ...process.env, EXPO_OFFLINE: "1", CI: "1", ANALYSIS_URL: "", BUILD: "", ...variables };
+	return execFileSync(process.execPath, [resolve("node_modules/expo/bin/cli"), ...command], {
+		cwd: project,
+		env,
+		stdio: "pipe",
+	});
 }
 
 /** What the installed modules' own manifests add when Gradle merges them. */
@@ -25,6 +29,22 @@ function modulePermissions() {
 		.flatMap((file) => [...readFileSync(file, "utf8").matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g)])
 		.map((match) => match[1]);
 }
+
+/** The Maven descriptions of the modules that Gradle takes ready-built, which no setting of ours can change. */
+function prebuiltModules() {
+	const command = [resolve("node_modules/expo/bin/autolinking"), "resolve", "--platform", "android", "--json"];
+	const { modules, configuration } = JSON.parse(execFileSync(process.execPath, command).toString());
+	const isFromSource = (name) => configuration?.buildFromSource.some((pattern) => RegExp(`^${pattern}$`).test(name));
+	return modules
+		.flatMap(({ projects }) => projects)
+		.filter(({ name, publication }) => publication && !isFromSource(name))
+		.map(({ name, sourceDir, publication: { repository, groupId, artifactId, version } }) => {
+			const folder = join(sourceDir, "..", repository, ...groupId.split("."), artifactId, version);
+			return { name, pom: readFileSync(join(folder, `${artifactId}-${version}.pom`), "utf8") };
+		});
+}
+
+const configWith = (variables) => JSON.parse(expo(["config", "--json", "--type", "public"], variables).toString());
 
 let manifest;
 beforeAll(async () => {
@@ -77,11 +97,32 @@ describe("Android", () => {
 	});
 
 	test("leaves out the barcode scanner, which would bring Google's services with it", () => {
-		expect(text("android/gradle.properties")).toContain("expo.camera.barcode-scanner-enabled=false");
+		const prebuilt = prebuiltModules();
+		expect(prebuilt.length).toBeGreaterThan(10);
+		expect(prebuilt.filter(({ pom }) => /mlkit|play-services/.test(pom)).map(({ name }) => name)).toEqual([]);
+
+		const [, property] = /findProperty\('(.+barcode.+)'\)/.exec(text("node_modules/expo-camera/android/build.gradle"));
+		expect(text("android/gradle.properties")).toContain(`${property}=false`);
+
+		const entries = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest)["meta-data"].map(({ $ }) => $);
+		expect(entries.filter((entry) => entry["android:name"].includes("mlkit"))).toEqual([
+			{ "android:name": "com.google.mlkit.vision.DEPENDENCIES", "tools:node": "remove" },
+		]);
 	});
 });
 
 describe("iOS", () => {
+	test("starts from a scene, as the iOS 27 SDK demands, and only from there", () => {
+		const sceneDelegate = text("node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift");
+		const [, className] = /@objc\((\w+)\)/.exec(sceneDelegate);
+		expect(text("ios/KeyLibrary/Info.plist")).toMatch(
+			RegExp(`UIApplicationSceneManifest[^]*UISceneDelegateClassName</key>\\s*<string>${className}<`),
+		);
+		const delegate = text("ios/KeyLibrary/AppDelegate.swift");
+		expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+		expect(delegate).not.toContain("startReactNative");
+	});
+
 	test("excludes Documents from backups at launch, and lets AsyncStorage exclude itself", () => {
 		const delegate = text("ios/KeyLibrary/AppDelegate.swift");
 		expect(delegate).toMatch(/didFinishLaunchingWithOptions[^{]*\{\s*\/\/.*\s*if var documents.*\.documentDirectory/);
@@ -99,8 +140,19 @@ describe("iOS", () => {
 	});
 });
 
+test("both platforms get the version's build number, which BUILD raises", () => {
+	const [major, minor, patch] = JSON.parse(text("package.json")).version.split(".").map(Number);
+	const number = major * 1e6 + minor * 1e4 + patch * 100;
+	expect(text("android/app/build.gradle")).toContain(`versionCode ${number}\n`);
+	expect(text("ios/KeyLibrary/Info.plist")).toMatch(RegExp(`CFBundleVersion</key>\\s*<string>${number}<`));
+	expect(configWith({ BUILD: "7" })).toMatchObject({
+		android: { versionCode: number + 7 },
+		ios: { buildNumber: `${number + 7}` },
+	});
+	expect(() => configWith({ BUILD: "100" })).toThrow("0 to 99");
+});
+
 test("there is an analysis address only when ANALYSIS_URL gives one", () => {
-	const extra = (variables) => JSON.parse(expo(["config", "--json", "--type", "public"], variables).toString()).extra;
-	expect(extra({}).analysisUrl).toBeUndefined();
-	expect(extra({ ANALYSIS_URL: "https://keys.example" }).analysisUrl).toBe("https://keys.example");
+	expect(configWith({}).extra.analysisUrl).toBeUndefined();
+	expect(configWith({ ANALYSIS_URL: "https://keys.example" }).extra.analysisUrl).toBe("https://keys.example");
 });
