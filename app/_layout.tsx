@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { LibraryGate } from "@/components/root/LibraryGate";
 import { LockGate } from "@/components/root/LockGate";
 import { Routes } from "@/components/root/Routes";
+import { DoubleTapGuard } from "@/components/ui/DoubleTapGuard";
 import { FONT, useColors } from "@/components/ui/theme";
 import { startErrorLog } from "@/stores/error-log";
 import { queryClient } from "@/stores/queries";
@@ -35,6 +36,7 @@ export default function Layout() {
 					)}
 				</LibraryGate>
 			</QueryClientProvider>
+			<DoubleTapGuard />
 		</GestureHandlerRootView>
 	);
 }

@@ -36,8 +36,14 @@ export function KeyFacts({ details, onStep }: { details: KeyDetails; onStep(step
 						{quantity}
 					</Words>
 					<Row>
-						<IconAction icon="remove" label="One fewer" disabled={quantity === 0} onPress={() => onStep(-1)} />
-						<IconAction icon="add" label="One more" disabled={quantity === LIMITS.quantity} onPress={() => onStep(1)} />
+						<IconAction icon="remove" label="One fewer" repeats disabled={quantity === 0} onPress={() => onStep(-1)} />
+						<IconAction
+							icon="add"
+							label="One more"
+							repeats
+							disabled={quantity === LIMITS.quantity}
+							onPress={() => onStep(1)}
+						/>
 					</Row>
 				</Row>
 				{quantity === 0 && <NoneOnHand />}

@@ -41,9 +41,9 @@ export function PhotoCarousel({ entry: { photos, primaryPhotoId, label } }: { en
 			</GestureDetector>
 			{photos.length > 1 && (
 				<View style={styles.pager}>
-					<IconAction icon="chevron-left" label="Previous photo" onPress={() => turn(-1)} />
+					<IconAction icon="chevron-left" label="Previous photo" repeats onPress={() => turn(-1)} />
 					<Words size="small">{`${index + 1} of ${photos.length}`}</Words>
-					<IconAction icon="chevron-right" label="Next photo" onPress={() => turn(1)} />
+					<IconAction icon="chevron-right" label="Next photo" repeats onPress={() => turn(1)} />
 				</View>
 			)}
 			{isPictureOnly(photo) && (

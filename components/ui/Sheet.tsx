@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSystemBack } from "@/hooks/useSystemBack";
 import { Scroller } from "./Scroller";
+import { Tap } from "./Tap";
 import { SPACE, useColors } from "./theme";
 import { TopBar } from "./TopBar";
 
@@ -18,7 +19,13 @@ export function Sheet({ title, onClose, children }: Props) {
 	useEffect(() => Keyboard.dismiss(), []);
 	return (
 		<View style={styles.cover}>
-			<View style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: colors.ground }]} onTouchEnd={onClose} />
+			<Tap
+				role="none"
+				aria-hidden
+				tabIndex={-1}
+				onPress={onClose}
+				style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: colors.ground }]}
+			/>
 			<View
 				role="dialog"
 				aria-modal

@@ -27,7 +27,7 @@ export async function doubtfulPhoto(name) {
 		const buffer = await large.jpeg({ quality: 95 }).toBuffer();
 		const reading = await readKey(decodeJpeg(await sharp(buffer).resize(1024).jpeg({ quality: 90 }).toBuffer()));
 		// Well inside 0.55 to 0.80, since the browser scales it a little differently.
-		if (original.ok && reading.ok && Math.abs(scoreSignatures(reading.print, original.print) - 0.67) < 0.035) {
+		if (original.ok && reading.ok && Math.abs(scoreSignatures(reading.signature, original.signature) - 0.67) < 0.035) {
 			return { name: "stray.jpg", mimeType: "image/jpeg", buffer };
 		}
 	}
