@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { logError } from "@/core/error-log";
 import { messageOf } from "@/core/failure";
 
@@ -29,5 +29,7 @@ export function useAction() {
 		setBusy(false);
 	}
 
-	return { run, runAlways, busy, error };
+	const clearError = useCallback(() => setError(null), []);
+
+	return { run, runAlways, clearError, busy, error };
 }

@@ -1,19 +1,19 @@
 import { router } from "expo-router";
 import { draftOfKey, type KeyDetails } from "@/core/library/browse";
-import { deleteKey, finishDelete, stepQuantity, undoDelete } from "@/core/library/edit-keys";
+import { deleteKey, finishDelete, undoDelete } from "@/core/library/edit-keys";
 import { formOf } from "@/core/library/key-form";
 import { putDraft, useDrafts } from "@/stores/draft";
 import { offerUndo } from "@/stores/undo";
-import { useAction } from "./useAction";
+import { useActionOnKey } from "./useActionOnKey";
 import { editorOf, useDraftActions } from "./useDraftActions";
 import { useLibrary } from "./useLibrary";
 import { goBack } from "./useSystemBack";
 
 /** What Key Detail can do to its key. */
-export function useKeyActions() {
+export function useKeyActions(keyId: string) {
 	const library = useLibrary();
 	const { beginCopy } = useDraftActions();
-	const { run, runAlways, error } = useAction();
+	const { run, error } = useActionOnKey(keyId);
 
 	function edit(key: KeyDetails) {
 		if (!useDrafts.getState()[key.id]?.edited) putDraft({ ...formOf(draftOfKey(key)), isNew: false, edited: false });
@@ -37,7 +37,6 @@ export function useKeyActions() {
 		error,
 		edit,
 		duplicate,
-		step: (key: KeyDetails, step: number) => runAlways(() => stepQuantity(library, key.id, step)),
 		remove: (key: KeyDetails) => run(() => remove(key)),
 	};
 }

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { isFailure } from "@/core/failure";
 import { draftOfKey, findKey } from "@/core/library/browse";
@@ -16,6 +16,7 @@ export type DraftSaving = ReturnType<typeof useSaveDraft>;
 /** Saving from the editor: the duplicate check, a merge, the plan's limit. The draft stays until it is saved. */
 export function useSaveDraft({ id, isNew, copiedFrom }: Draft) {
 	const library = useLibrary();
+	const { from } = useLocalSearchParams<{ from?: "identify" }>();
 	const { keyLimit } = usePlan();
 	const { discard } = useDraftActions();
 	const { run, error } = useAction();
@@ -30,7 +31,8 @@ export function useSaveDraft({ id, isNew, copiedFrom }: Draft) {
 			if (!isFailure(thrown, "key-limit")) throw thrown;
 			return router.push({ pathname: "/plans", params: { need: "keyLimit" } });
 		}
-		router.dismissTo({ pathname: "/key/[id]", params: { id: key.id } });
+		if (from === "identify") router.dismissTo({ pathname: "/identify", params: { saved: key.id } });
+		else router.dismissTo({ pathname: "/key/[id]", params: { id: key.id } });
 		discard(id);
 	}
 

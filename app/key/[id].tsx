@@ -17,7 +17,7 @@ import { useLibraryQuery } from "@/hooks/useLibrary";
 export default function KeyDetail() {
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const { data: key, error: loadError } = useLibraryQuery(["key", id], (library) => findKey(library, id));
-	const { error, edit, duplicate, step, remove } = useKeyActions();
+	const { error, edit, duplicate, remove } = useKeyActions(id);
 	const [deleting, setDeleting] = useState(false);
 
 	if (!key) {
@@ -52,7 +52,7 @@ export default function KeyDetail() {
 			<Words role="heading" size="row">
 				{key.label}
 			</Words>
-			<KeyFacts details={key} onStep={(by) => step(key, by)} />
+			<KeyFacts details={key} />
 			<TextAction onPress={() => edit(key)}>Edit</TextAction>
 			<TextAction onPress={() => duplicate(key)}>Duplicate</TextAction>
 			<Words size="small" muted>{`Created ${momentOf(key.createdAt)}\nUpdated ${momentOf(key.updatedAt)}`}</Words>

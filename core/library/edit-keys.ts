@@ -1,5 +1,5 @@
 import { Failure } from "@/core/failure";
-import { type KeyFields, keyFieldsRule, LIMITS } from "./fields";
+import { type KeyFields, keyFieldsRule, LIMITS, withinCount } from "./fields";
 import type { Library } from "./library";
 import { type KeyEntry, nextUpdatedAt, type Photo } from "./model";
 import { countKeys, readEntries, readKeys, readTags } from "./read-rows";
@@ -56,13 +56,15 @@ export async function saveKey(library: Library, draft: KeyDraft, keyLimit = Infi
 	await library.photoFiles.release(draft.photos.map((photo) => photo.path));
 }
 
-export function stepQuantity(library: Library, id: string, step: number): Promise<void> {
+/** Gives the count as it is now saved. */
+export function stepQuantity(library: Library, id: string, step: number): Promise<number> {
 	return library.write(async (sql) => {
 		const [key] = await readKeys(sql, [id]);
 		if (!key) throw keyGone();
-		const quantity = Math.min(LIMITS.quantity, Math.max(0, key.quantity + step));
-		if (quantity === key.quantity) return;
-		await putKeys(sql, [{ ...key, quantity, updatedAt: nextUpdatedAt(key.updatedAt, library.now()) }]);
+		const quantity = withinCount(key.quantity + step);
+		if (quantity !== key.quantity)
+			await putKeys(sql, [{ ...key, quantity, updatedAt: nextUpdatedAt(key.updatedAt, library.now()) }]);
+		return quantity;
 	});
 }
 

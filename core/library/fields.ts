@@ -3,6 +3,8 @@ import { caseless } from "@/core/text";
 
 export const LIMITS = { label: 60, code: 30, quantity: 999, tag: 24, notes: 500, photos: 4 } as const;
 
+export const withinCount = (count: number) => Math.min(LIMITS.quantity, Math.max(0, count));
+
 /** Characters, not UTF-16 units: an emoji counts once. */
 export const lengthOf = (text: string) => Array.from(text).length;
 
