@@ -2,8 +2,9 @@ import cors from "@fastify/cors";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import fastify, { LogController } from "fastify";
-import { ANALYSIS_TIMEOUT_MS, ANALYZE_PATH } from "@/core/analysis/contract";
+import { ANALYZE_PATH } from "@/core/analysis/contract";
 import { FINGERPRINT_VERSION } from "@/core/recognition/fingerprint";
+import { CONNECTION_TIMEOUTS, hangUpOf, limitConnections } from "./connections";
 import { replyToError } from "./errors";
 import { createPool } from "./pool";
 import { Refusal } from "./refusal";
@@ -11,19 +12,15 @@ import type { Settings } from "./settings";
 import { readUpload } from "./upload";
 import { serveWebApp } from "./web-app";
 
-// With the limit on a request's size, this bounds the memory that uploads can take.
-const MAX_CONNECTIONS = 256;
-
 export async function createApp({ WORKERS, RATE_LIMIT, TRUST_PROXY, WEB_APP }: Settings) {
 	const app = fastify({
 		logger: { base: undefined },
 		// Fastify's own lines carry the URL and the caller's address.
 		logController: new LogController({ disableRequestLogging: true }),
 		trustProxy: TRUST_PROXY ?? false,
-		requestTimeout: ANALYSIS_TIMEOUT_MS,
-		http: { headersTimeout: ANALYSIS_TIMEOUT_MS, connectionsCheckingInterval: 1000 },
+		...CONNECTION_TIMEOUTS,
 	});
-	app.server.maxConnections = MAX_CONNECTIONS;
+	limitConnections(app);
 	app.removeAllContentTypeParsers();
 	app.setErrorHandler(replyToError);
 	app.setNotFoundHandler(() => {
@@ -48,12 +45,11 @@ export async function createApp({ WORKERS, RATE_LIMIT, TRUST_PROXY, WEB_APP }: S
 		async handler(request, reply) {
 			reply.header("cache-control", "no-store");
 			pool.refuseIfFull();
-			return pool.analyze(await readUpload(request));
+			const hungUp = hangUpOf(reply);
+			return pool.analyze(await readUpload(request), hungUp);
 		},
 		async onResponse(request, reply) {
 			request.log.info({ status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, "analyze");
-			// Shutting down waits for every connection, and this one would otherwise be kept alive.
-			if (!app.server.listening) request.socket.end();
 		},
 	});
 

@@ -1,6 +1,7 @@
 import { extname, join } from "node:path";
 import { Piscina } from "piscina";
 import { ANALYSIS_TIMEOUT_MS, type AnalysisReply } from "@/core/analysis/contract";
+import { createLine } from "./line";
 import { Refusal } from "./refusal";
 import type { Upload } from "./upload";
 import type { Outcome } from "./analysis-job";
@@ -18,32 +19,31 @@ export function createPool(workers: number) {
 		filename: join(__dirname, `analysis-job${extname(__filename)}`),
 		minThreads: workers,
 		maxThreads: workers,
-		stricterFIFO: true,
 	});
-	// Counted here because piscina's maxQueue leaves out jobs that carry a signal.
-	let places = workers * PLACES_PER_WORKER;
+	// Not piscina's queue: its signal also kills a running job's thread, and a new one costs more than the job.
+	const line = createLine(workers);
 
 	function refuseIfFull() {
-		if (places === 0) throw busy();
+		if (line.length() >= workers * PLACES_PER_WORKER) throw busy();
 	}
 
-	async function run(upload: Upload) {
+	async function run(upload: Upload, hungUp: AbortSignal) {
 		refuseIfFull();
-		places--;
 		const deadline = new AbortController();
 		const timer = setTimeout(() => deadline.abort(), DEADLINE_MS);
+		const unwanted = AbortSignal.any([hungUp, deadline.signal]);
 		try {
-			return await threads.run(upload, { signal: deadline.signal });
+			return await line.join(() => threads.run(upload, { signal: deadline.signal }), unwanted);
 		} catch (error) {
-			throw deadline.signal.aborted ? busy() : error;
+			throw unwanted.aborted ? busy() : error;
 		} finally {
 			clearTimeout(timer);
-			places++;
 		}
 	}
 
-	async function analyze(upload: Upload): Promise<AnalysisReply> {
-		const outcome = await run(upload);
+	/** A request whose caller has hung up gives up its place, unless its analysis has begun. */
+	async function analyze(upload: Upload, hungUp: AbortSignal): Promise<AnalysisReply> {
+		const outcome = await run(upload, hungUp);
 		if ("refused" in outcome) throw new Refusal(outcome.refused, outcome.message);
 		return outcome;
 	}
