@@ -1,2 +1,2 @@
-/** Milliseconds that setting the date cannot change. React Native counts them from the phone's boot, not the app's. */
+/** Milliseconds that setting the date cannot change. They count from the phone's boot, and pause while it sleeps. */
 export const steadyNow = () => performance.now();

@@ -1,3 +1,4 @@
+import { logError, logged } from "@/core/error-log";
 import { Failure } from "@/core/failure";
 import type { FileStore, KeyValueStore } from "@/core/ports";
 import { createQueue } from "@/core/queue";
@@ -33,7 +34,8 @@ export interface LockState {
 	options: LockOptions | null;
 }
 
-const CLEAN_SLATE = { failedAttempts: 0, lockedUntil: null };
+const NO_BLOCK = { lockedUntil: null, lockedUntilWall: undefined };
+const CLEAN_SLATE = { failedAttempts: 0, ...NO_BLOCK };
 
 export function createLock({ secureStore, files, newSalt, hashPin, now, onChange }: LockParts) {
 	const records = createRecordStore(secureStore, files);
@@ -62,14 +64,26 @@ export function createLock({ secureStore, files, newSalt, hashPin, now, onChange
 	/** For changes that should hold for this run even if they cannot be stored. */
 	async function saveIfPossible(changes: Partial<LockRecord>) {
 		record = { ...current(), ...changes };
-		await records.save(record).catch(() => undefined);
+		await records.save(record).catch(logged("store the lock"));
 	}
 
-	const blockedMs = () => (record?.lockedUntil ? Math.max(0, record.lockedUntil - now().steadyMs) : 0);
+	/** A block ends as soon as either clock says so. */
+	function blockedMs() {
+		if (!record?.lockedUntil) return 0;
+		const { steadyMs, wallMs } = now();
+		return Math.max(0, Math.min(record.lockedUntil - steadyMs, (record.lockedUntilWall ?? Infinity) - wallMs));
+	}
 
 	function blockAfter(failedAttempts: number) {
 		const length = blockMsAfter(failedAttempts);
-		return { failedAttempts, lockedUntil: length > 0 ? now().steadyMs + length : null };
+		if (length === 0) return { failedAttempts, ...NO_BLOCK };
+		const { steadyMs, wallMs } = now();
+		return { failedAttempts, lockedUntil: steadyMs + length, lockedUntilWall: wallMs + length };
+	}
+
+	/** So that no reboot or change of date brings it back. */
+	async function forgetServedBlock() {
+		if (record?.lockedUntil && blockedMs() === 0) await saveIfPossible(NO_BLOCK);
 	}
 
 	function refuseWhileBlocked() {
@@ -95,12 +109,15 @@ export function createLock({ secureStore, files, newSalt, hashPin, now, onChange
 	async function load() {
 		try {
 			record = await records.read();
-		} catch {
+		} catch (error) {
+			logError("read the lock", error);
 			return announce("unreadable");
 		}
-		// The steady clock starts again with the phone, and then so does the block.
-		if (record && blockedMs() > blockMsAfter(record.failedAttempts)) {
-			await saveIfPossible(blockAfter(record.failedAttempts));
+		await forgetServedBlock();
+		// The steady clock starts again with the phone, and then so does its count of the block.
+		const latestEnd = record && blockAfter(record.failedAttempts).lockedUntil;
+		if (latestEnd && record?.lockedUntil && record.lockedUntil > latestEnd) {
+			await saveIfPossible({ lockedUntil: latestEnd });
 		}
 		announce(record ? "locked" : "open");
 	}
@@ -150,11 +167,13 @@ export function createLock({ secureStore, files, newSalt, hashPin, now, onChange
 		setOptions: (options: Partial<LockOptions>) => inTurn(() => save(options).then(() => announce())),
 
 		leave(onErrand: boolean) {
+			void inTurn(forgetServedBlock);
 			absence ??= { since: now(), onErrand };
 			if (record && graceMs(record.lockTimeoutMin, onErrand) === 0) announce("locked");
 		},
 
 		comeBack() {
+			void inTurn(forgetServedBlock);
 			if (record && absence && msBetween(absence.since, now()) > graceMs(record.lockTimeoutMin, absence.onErrand)) {
 				announce("locked");
 			}

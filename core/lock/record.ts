@@ -1,4 +1,5 @@
 import * as z from "zod/mini";
+import { logged } from "@/core/error-log";
 import type { FileStore, KeyValueStore } from "@/core/ports";
 import { TIMEOUTS_MIN } from "./rules";
 
@@ -8,8 +9,10 @@ const recordRule = z.object({
 	biometrics: z.boolean(),
 	lockTimeoutMin: z.literal(TIMEOUTS_MIN),
 	failedAttempts: z.int().check(z.nonnegative()),
-	/** On the steady clock, so that setting the date does nothing to a block. */
+	/** The end of a block on the steady clock, which setting the date back cannot put off. */
 	lockedUntil: z.nullable(z.number()),
+	/** Its end on the wall clock, which goes on during sleep and over a reboot. Version 1.0 stored none. */
+	lockedUntilWall: z.optional(z.number()),
 });
 
 export type LockRecord = z.infer<typeof recordRule>;
@@ -24,7 +27,7 @@ const MARKER = "lock-enabled";
 export function createRecordStore(secureStore: KeyValueStore, files: FileStore) {
 	const save = (record: LockRecord) => secureStore.setItem(ITEM, JSON.stringify(record));
 	// Without the file the item means nothing, and the next launch tries again.
-	const dropItem = () => secureStore.removeItem(ITEM).catch(() => undefined);
+	const dropItem = () => secureStore.removeItem(ITEM).catch(logged("remove the PIN"));
 
 	return {
 		save,

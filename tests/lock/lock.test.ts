@@ -167,21 +167,76 @@ describe("wrong PINs", () => {
 		expect(phone.state.status).toBe("locked");
 	});
 
-	test("start their block again after a reboot, once", async () => {
+	async function blockedFor16Minutes() {
 		const phone = await lockedPhone();
-		await phone.guess(5);
+		await phone.guess(4);
+		for (let n = 0; n < 6; n++) {
+			phone.pass(phone.lock.blockedMs());
+			await phone.guess(1);
+		}
+		expect(phone.lock.blockedMs()).toBe(16 * MINUTE);
+		return phone;
+	}
+
+	test("end their block on time while the phone sleeps", async () => {
+		const phone = await blockedFor16Minutes();
+		phone.statusAfter(() => (phone.clock.wallMs += 10 * MINUTE));
+		expect(phone.lock.blockedMs()).toBe(6 * MINUTE);
+		phone.statusAfter(() => (phone.clock.wallMs += 6 * MINUTE));
+		await phone.lock.unlock(PIN);
+		expect(phone.state.status).toBe("open");
+	});
+
+	test.each([10, 16])("keep just the rest of their block over a reboot after %d min", async (minutes) => {
+		const phone = await blockedFor16Minutes();
+		phone.pass(minutes * MINUTE);
 		phone.clock.steadyMs = 40 * SECOND;
 		await phone.launch();
-		expect(phone.lock.blockedMs()).toBe(30 * SECOND);
-		phone.pass(30 * SECOND);
+		expect(phone.lock.blockedMs()).toBe((16 - minutes) * MINUTE);
+	});
+
+	test("serve a block once, though the clock is set back and the phone rebooted", async () => {
+		const phone = await blockedFor16Minutes();
+		phone.clock.wallMs -= 9999 * MINUTE;
+		phone.pass(16 * MINUTE);
+		expect(phone.lock.blockedMs()).toBe(0);
+		await phone.launch();
+		phone.clock.steadyMs = 40 * SECOND;
 		await phone.launch();
 		expect(phone.lock.blockedMs()).toBe(0);
 	});
 
-	test("block for 30 real seconds, whatever is done to the clock, the app and the phone", async () => {
+	test("number 32 at most for someone who can set the date forward by a century", async () => {
+		const phone = await lockedPhone();
+		const today = phone.clock.wallMs;
+		let guesses = 0;
+		for (; phone.lock.blockedMs() === 0; guesses++) {
+			phone.clock.wallMs = today;
+			await phone.guess(1);
+			phone.clock.wallMs = today + 36_525 * 24 * 60 * MINUTE;
+			await phone.launch();
+		}
+		expect(guesses).toBe(32);
+	});
+
+	test("keep a block that version 1.0 stored", async () => {
+		const phone = await lockedPhone();
+		const { salt, pinHash } = JSON.parse(phone.secureStore.items.get("lock"));
+		const block = { failedAttempts: 5, lockedUntil: phone.clock.steadyMs + 20 * SECOND };
+		phone.secureStore.items.set(
+			"lock",
+			JSON.stringify({ salt, pinHash, biometrics: false, lockTimeoutMin: 0, ...block }),
+		);
+		await phone.launch();
+		expect(phone.lock.blockedMs()).toBe(20 * SECOND);
+		phone.pass(20 * SECOND);
+		await phone.lock.unlock(PIN);
+	});
+
+	test("block for 30 real seconds, however the clock is set back and the app and the phone restarted", async () => {
 		const step = fc.record({
 			wait: fc.nat(9 * SECOND),
-			shift: fc.integer({ min: -1e10, max: 1e10 }),
+			shift: fc.integer({ min: -1e10, max: 0 }),
 			restart: fc.constantFrom("none", "app", "phone"),
 		});
 		const property = fc.asyncProperty(fc.nat(MINUTE), fc.array(step), async (uptime, steps) => {
