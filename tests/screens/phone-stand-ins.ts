@@ -60,6 +60,15 @@ jest.mock("expo-secure-store", () => {
 	};
 });
 
+jest.mock("expo-file-system/legacy", () => ({
+	copyAsync: jest.fn(async ({ from, to }) => {
+		const { File } = jest.requireActual("expo-file-system");
+		const copy = new File(to);
+		copy.create();
+		copy.write(await new File(from).bytes());
+	}),
+}));
+
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 
 jest.mock("expo-camera", () => {
