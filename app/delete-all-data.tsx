@@ -13,7 +13,7 @@ export default function DeleteAllDataRoute() {
 	return (
 		<Confirmation
 			title="Delete all data"
-			message="Every key and photo, the history, the automatic backups and the PIN will be removed from this device. This cannot be undone. Your plan stays, and so do files that you saved elsewhere."
+			message="Every key and photo, the history, the automatic backups, the settings and the PIN will be removed from this device. This cannot be undone. Your plan stays, and so do files that you saved elsewhere."
 			verb="Delete"
 			disabled={busy || typed.trim() !== "DELETE"}
 			onConfirm={() => run(() => deleteAllData(library).then(() => router.dismissTo("/")))}

@@ -8,6 +8,7 @@ import { closeCsvJob } from "./csv-import";
 import { cancelBackupJob, useBackupJob } from "./backup-job";
 import { useDrafts } from "./draft";
 import { useFilter } from "./filter";
+import { endAllJobs } from "./job";
 import { lock } from "./lock";
 import { usePreferences } from "./preferences";
 import { queryClient } from "./queries";
@@ -15,19 +16,22 @@ import { useUndo } from "./undo";
 
 const reset = <State>(store: StoreApi<State>) => store.setState(store.getInitialState(), true);
 
-/** Leaves only the plan and the preferences. The PIN goes last, so that it guards whatever a failure leaves. */
+/** Leaves a fresh install, but for the plan. The PIN goes last, so that it guards whatever a failure leaves. */
 export async function deleteAllData(library: Library): Promise<void> {
+	await endAllJobs();
 	closeCsvJob();
 	await cancelBackupJob();
 	reset(useBackupJob);
 	reset(useDrafts);
 	reset(useFilter);
 	reset(useUndo);
+	reset(usePreferences);
 	await eraseEverything(library);
 
-	const kept = [ENTITLEMENT_ITEM, usePreferences.persist.getOptions().name];
-	for (const name of await AsyncStorage.getAllKeys()) if (!kept.includes(name)) await AsyncStorage.removeItem(name);
+	for (const name of await AsyncStorage.getAllKeys())
+		if (name !== ENTITLEMENT_ITEM) await AsyncStorage.removeItem(name);
 	await clearCaches();
-	queryClient.removeQueries({ type: "inactive" });
+	// Library is still mounted underneath, with what it read before.
+	await queryClient.resetQueries();
 	await lock.discard();
 }
