@@ -14,6 +14,8 @@ import { FONT, useColors } from "@/components/ui/theme";
 import { startErrorLog } from "@/stores/error-log";
 import { queryClient } from "@/stores/queries";
 
+export { Crash as ErrorBoundary } from "@/components/root/Crash";
+
 startErrorLog();
 
 export default function Layout() {

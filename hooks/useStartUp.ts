@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
+import { logged } from "@/core/error-log";
 import { hidePreview } from "@/device/app-switcher";
 import { isOnErrand } from "@/device/errand";
 import { lock, useLock } from "@/stores/lock";
@@ -27,9 +28,9 @@ export function useStartUp(): boolean {
 
 	useEffect(() => {
 		if (!lockIsOn) return;
-		void hidePreview(true);
+		void hidePreview(true).catch(logged("hide the preview"));
 		// On Android this fails once the window has gone, and then there is nothing to undo.
-		return () => void hidePreview(false).catch(() => undefined);
+		return () => void hidePreview(false).catch(logged("show the preview"));
 	}, [lockIsOn]);
 
 	return loaded;

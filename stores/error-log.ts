@@ -18,4 +18,10 @@ export const startErrorLog = () =>
 			.catch(() => undefined);
 	});
 
-export const readErrorLog = () => history.list(AsyncStorage);
+/** Newest first, and empty when nothing has gone wrong. */
+export async function readErrorLog(): Promise<string> {
+	const entries = await history.list(AsyncStorage);
+	return entries
+		.map(({ at, place, kinds, frames }) => [at, `${place}: ${kinds.join(", ")}`, ...frames].join("\n"))
+		.join("\n\n");
+}

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
+import { logged } from "@/core/error-log";
 import { askBiometrics } from "@/device/biometrics";
 import { useAction } from "@/hooks/useAction";
 import { useBlockedMs } from "@/hooks/useBlockedMs";
@@ -18,7 +19,7 @@ function promptOnArrival() {
 		if (state !== "active") return;
 		subscription.remove();
 		// Nobody asked for this prompt, so a failure just leaves the PIN field.
-		unlockWithBiometrics().catch(() => undefined);
+		unlockWithBiometrics().catch(logged("biometric prompt"));
 	}
 	promptIfActive(AppState.currentState);
 	return () => subscription.remove();
