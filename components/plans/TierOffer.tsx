@@ -10,18 +10,21 @@ interface Props {
 	tier: Tier;
 	/** Absent when there is nothing to buy. */
 	product?: Product;
+	owned: boolean;
+	disabled: boolean;
 	onBuy(productId: string): void;
 }
 
-export function TierOffer({ tier, product, onBuy }: Props) {
+export function TierOffer({ tier, product, owned, disabled, onBuy }: Props) {
 	return (
 		<View style={styles.offer}>
 			<Words size="row">{TIER_NAMES[tier]}</Words>
 			<Words size="small" muted>
 				{TIER_FEATURES[tier]}
 			</Words>
+			{owned && <Words size="title">Owned</Words>}
 			{product && (
-				<TextAction size="title" onPress={() => onBuy(product.productId)}>
+				<TextAction size="title" disabled={disabled} onPress={() => onBuy(product.productId)}>
 					{`Buy ${TIER_NAMES[tier]}, ${product.price} once`}
 				</TextAction>
 			)}

@@ -10,6 +10,8 @@ export interface Purchase {
 	purchaseId: string;
 	/** False while payment is pending, after a refund, and once a subscription has ended. */
 	active: boolean;
+	/** True while payment is awaited. An inactive purchase without it is over. */
+	pending?: boolean;
 }
 
 export type BillingFailure = "purchase-cancelled" | "purchase-refused" | "store-unavailable";
@@ -17,9 +19,9 @@ export type BillingFailure = "purchase-cancelled" | "purchase-refused" | "store-
 /** An app store's billing. A call that gets no answer must reject: an empty list takes the plan away. */
 export interface BillingService {
 	getProducts(): Promise<Product[]>;
-	/** Resolves inactive while payment is pending. Rejects with a `Failure<BillingFailure>`. */
+	/** Resolves with `pending` set while payment is pending. Rejects with a `Failure<BillingFailure>`. */
 	purchase(productId: string): Promise<Purchase>;
-	/** Asks the store afresh, which may have the user sign in. */
+	/** All purchases, the pending ones too. Asks the store afresh, which may have the user sign in. */
 	restore(): Promise<Purchase[]>;
 	/** The same list, without ever prompting. */
 	getActiveEntitlements(): Promise<Purchase[]>;

@@ -1,8 +1,8 @@
 import * as z from "zod/mini";
 import type { Purchase } from "./billing";
-import { PRODUCT_TIERS, TIERS } from "./tiers";
+import { PRODUCT_TIERS, type Tier, TIERS } from "./tiers";
 
-export const entitlementRule = z.object({
+const entitlementRule = z.object({
 	/** The tier in force: a pending purchase has not raised it, and a revoked one has lowered it. */
 	tier: z.enum(TIERS),
 	source: z.enum(["none", "one_time", "legacy_subscription"]),
@@ -11,6 +11,8 @@ export const entitlementRule = z.object({
 	validatedAt: z.string(),
 	status: z.enum(["active", "pending", "revoked"]),
 	legacySubscription: z.enum(["none", "active", "ended"]),
+	/** The best tier that was bought outright. A legacy subscription may put a higher one in force. */
+	bought: z.enum(TIERS),
 });
 
 export type Entitlement = z.infer<typeof entitlementRule>;
@@ -22,14 +24,22 @@ export const NO_PURCHASE: Entitlement = {
 	validatedAt: new Date(0).toISOString(),
 	status: "active",
 	legacySubscription: "none",
+	bought: "free",
 };
 
+export function parseEntitlement(text: string): Entitlement {
+	const stored = JSON.parse(text);
+	// Version 1.0 stored no `bought`.
+	return entitlementRule.parse({ bought: stored.source === "one_time" ? stored.tier : "free", ...stored });
+}
+
 const tierOf = (purchase: Purchase) => PRODUCT_TIERS[purchase.productId] ?? "free";
+const rankOf = (tier: Tier) => TIERS.indexOf(tier);
 const isSubscription = (purchase: Purchase) => purchase.type === "subscription";
 
 /** The higher tier first; between equals, the one that cannot lapse. */
 const bestFirst = (a: Purchase, b: Purchase) =>
-	TIERS.indexOf(tierOf(b)) - TIERS.indexOf(tierOf(a)) || Number(isSubscription(a)) - Number(isSubscription(b));
+	rankOf(tierOf(b)) - rankOf(tierOf(a)) || Number(isSubscription(a)) - Number(isSubscription(b));
 
 function legacyStatus(before: Entitlement, subscriptions: Purchase[]): Entitlement["legacySubscription"] {
 	if (subscriptions.some(({ active }) => active)) return "active";
@@ -47,23 +57,26 @@ function standing(before: Entitlement, best: Purchase | undefined): Partial<Enti
 /** What the store's whole list of purchases makes of the cached entitlement. */
 export function entitlementFrom(before: Entitlement, listed: Purchase[], now: Date): Entitlement {
 	const purchases = listed.filter((purchase) => tierOf(purchase) !== "free");
-	const best = purchases.filter(({ active }) => active).sort(bestFirst)[0];
-	const after = {
+	const active = purchases.filter((purchase) => purchase.active).sort(bestFirst);
+	const outright = active.find((purchase) => !isSubscription(purchase));
+	const after: Entitlement = {
 		...NO_PURCHASE,
-		...standing(before, best),
+		...standing(before, active[0]),
+		bought: outright ? tierOf(outright) : "free",
 		legacySubscription: legacyStatus(before, purchases.filter(isSubscription)),
 		validatedAt: now.toISOString(),
 	};
-	const awaited = before.status === "pending" && purchases.find(({ purchaseId }) => purchaseId === before.purchaseId);
-	return awaited && !awaited.active ? withPurchase(after, awaited, now) : after;
+	const awaited = purchases.find((purchase) => purchase.pending && !purchase.active);
+	return awaited ? withPurchase(after, awaited, now) : after;
 }
 
 /** What one new purchase makes of it. */
 export function withPurchase(before: Entitlement, purchase: Purchase, now: Date): Entitlement {
 	if (!purchase.active) return { ...before, status: "pending", purchaseId: purchase.purchaseId };
-	return { ...before, ...standing(before, purchase), status: "active", validatedAt: now.toISOString() };
+	const bought = tierOf(purchase);
+	const inForce = rankOf(bought) >= rankOf(before.tier) ? standing(before, purchase) : {};
+	return { ...before, ...inForce, bought, status: "active", validatedAt: now.toISOString() };
 }
 
 /** Plus and Pro unlock the same features, so nobody is sold a second. */
-export const mayBuy = ({ tier, source, status }: Entitlement) =>
-	status !== "pending" && (tier === "free" || source !== "one_time");
+export const mayBuy = ({ bought, status }: Entitlement) => bought === "free" && status !== "pending";

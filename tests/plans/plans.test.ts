@@ -1,3 +1,6 @@
+import { keepErrorsWith } from "@/core/error-log";
+import { planSummary } from "@/core/plans/describe";
+import { mayBuy } from "@/core/plans/entitlement";
 import { createPlans } from "@/core/plans/plans";
 import { createTestStore, NO_STORE, TEST_STORE_ITEM } from "@/core/plans/test-store";
 import { allowanceOf } from "@/core/plans/tiers";
@@ -77,7 +80,8 @@ test.each([
 
 test.each([
 	["completes", [oneTime("plus")], { tier: "plus", source: "one_time", status: "active" }],
-	["is declined", [], { tier: "free", source: "none", status: "active" }],
+	["is dropped", [], { tier: "free", source: "none", status: "active" }],
+	["fails", [oneTime("plus", false)], { tier: "free", source: "none", status: "active" }],
 ])("a pending purchase leaves the tier alone until it %s", async (_, purchases, outcome) => {
 	const app = await install();
 	await app.script({ answer: "pending" });
@@ -87,6 +91,77 @@ test.each([
 	await app.script({ purchases });
 	await app.launch();
 	expect(app.entitlement).toMatchObject(outcome);
+	expect(mayBuy(app.entitlement)).toBe(outcome.tier === "free");
+});
+
+test("after a reinstall, Restore finds a pending purchase, and the plan follows the payment", async () => {
+	const first = await install();
+	await first.script({ answer: "pending" });
+	await first.plans.buy("plus");
+	const app = await install({ ledger: first.ledger });
+	expect(await app.plans.restore()).toMatchObject({ tier: "free", status: "pending" });
+	expect(mayBuy(app.entitlement)).toBe(false);
+	await app.script({ purchases: [oneTime("plus")] });
+	await app.launch();
+	expect(planSummary(app.entitlement)).toBe("Plan: Plus. Active, bought once.");
+});
+
+test("after a reinstall, a refunded purchase is not taken for a pending one", async () => {
+	const app = await install();
+	await app.script({ purchases: [oneTime("plus", false)] });
+	expect(planSummary(await app.plans.restore())).toBe("Plan: Free. Up to 25 keys.");
+});
+
+test.each([
+	["approve", { tier: "plus", bought: "plus" }],
+	["pending", { tier: "free", status: "pending" }],
+])("after a reinstall with no Restore, no second plan is sold (%s)", async (answer, outcome) => {
+	const first = await install();
+	await first.script({ answer });
+	await first.plans.buy("plus");
+	const app = await install({ ledger: first.ledger });
+	expect(await app.plans.buy("pro")).toMatchObject(outcome);
+	expect(await createTestStore(app.ledger).restore()).toHaveLength(1);
+});
+
+test("a Pro subscriber who buys Plus keeps Pro, owns Plus, and has it when the subscription ends", async () => {
+	const app = await install();
+	await app.script({ purchases: [legacy("pro_yearly")] });
+	await app.plans.restore();
+	const bought = await app.plans.buy("plus");
+	await app.launch();
+	expect(app.entitlement).toEqual(bought);
+	expect(planSummary(bought)).toBe(
+		"Plan: Pro. Your legacy subscription is active. You also own Plus, which stays when it ends.",
+	);
+	expect(mayBuy(bought)).toBe(false);
+	await app.script({ purchases: [legacy("pro_yearly", false), oneTime("plus")] });
+	await app.launch();
+	expect(planSummary(app.entitlement)).toBe("Plan: Plus. Active, bought once. Your legacy subscription has ended.");
+});
+
+test("a plan that version 1.0 cached works offline, and is not offered again", async () => {
+	const app = await install({ billing: NO_STORE });
+	app.storage.items.set(
+		"entitlement",
+		'{"tier":"plus","source":"one_time","purchaseId":"test-1","validatedAt":"2027-01-05T09:00:00.000Z","status":"active","legacySubscription":"none"}',
+	);
+	await app.launch();
+	expect([app.entitlement.tier, mayBuy(app.entitlement)]).toEqual(["plus", false]);
+});
+
+test("a billing library's own error takes nothing away, and is logged", async () => {
+	const billing = createTestStore(memoryStore());
+	const app = await install({ billing });
+	const bought = await app.plans.buy("plus");
+	const logged = [];
+	keepErrorsWith((entry) => logged.push(entry));
+	const error = Object.assign(new Error("Service disconnected"), { code: "E_SERVICE_ERROR" });
+	billing.getActiveEntitlements = billing.restore = () => Promise.reject(error);
+	await app.launch();
+	await expect(app.plans.restore()).rejects.toBe(error);
+	expect(app.entitlement).toEqual(bought);
+	expect(logged).toMatchObject([{ place: "refresh the plan", kinds: ["Error E_SERVICE_ERROR"] }]);
 });
 
 test("a subscriber keeps their plan while a purchase is pending", async () => {

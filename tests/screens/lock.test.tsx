@@ -1,10 +1,12 @@
 import { createHash } from "node:crypto";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { authenticateAsync } from "expo-local-authentication";
 import * as ScreenCapture from "expo-screen-capture";
-import { AppState, Platform } from "react-native";
+import { Platform } from "react-native";
+import { billing } from "@/device/billing";
 import { lock } from "@/stores/lock";
 import { emptyLibrary, press, startApp, type } from "./app";
+import { become } from "./app-state";
 
 jest.mock("expo-local-authentication", () => ({
 	SecurityLevel: { BIOMETRIC_WEAK: 2 },
@@ -21,18 +23,6 @@ jest.mock("expo-screen-capture", () => ({
 
 jest.requireMock("expo-crypto").digestStringAsync = async (algorithm, text) =>
 	createHash(algorithm).update(text).digest("hex");
-
-const listeners = new Set();
-AppState.addEventListener = (_, listener) => {
-	listeners.add(listener);
-	return { remove: () => listeners.delete(listener) };
-};
-
-const become = (state) =>
-	act(async () => {
-		AppState.currentState = state;
-		for (const listener of [...listeners]) listener(state);
-	});
 
 test("the app opens by PIN, hides its preview, locks on leaving, and opens by biometrics on return", async () => {
 	await emptyLibrary();
@@ -62,4 +52,27 @@ test("the app opens by PIN, hides its preview, locks on leaving, and opens by bi
 	authenticateAsync.mockResolvedValueOnce({ success: true });
 	await press("Use biometrics");
 	expect(await screen.findByRole("heading", { name: "Library" })).toBeOnTheScreen();
+});
+
+test.each([
+	["purchase", /^Buy Plus/, { productId: "plus", type: "one_time", purchaseId: "1", active: false, pending: true }],
+	["restore", "Restore purchase", []],
+])("the store's %s sheet does not count as leaving", async (call, button, answer) => {
+	await emptyLibrary();
+	await lock.discard();
+	startApp("/plans");
+	await screen.findByRole("heading", { name: "Plans" });
+	await act(() => lock.turnOn("2468"));
+	let closeSheet;
+	const sheet = jest.spyOn(billing, call).mockReturnValueOnce(new Promise((resolve) => (closeSheet = resolve)));
+	await press(button);
+	await waitFor(() => expect(sheet).toHaveBeenCalled());
+	await become("background");
+	await become("active");
+	await act(async () => closeSheet(answer));
+	expect(screen.getByRole("heading", { name: "Plans" })).toBeOnTheScreen();
+
+	await become("background");
+	expect(await screen.findByRole("heading", { name: "Locked" })).toBeOnTheScreen();
+	await become("active");
 });
