@@ -6,7 +6,7 @@ const FREE_KEYS = allowanceOf("free").keyLimit;
 export const TIER_FEATURES: Record<Tier, string> = {
 	free: `Up to ${FREE_KEYS} keys, identifying on this device, backups and CSV.`,
 	plus: "No key limit, online analysis, PDF audits and encrypted backups.",
-	pro: "Unlocks nothing that Plus does not. The higher price is a way to support the app.",
+	pro: "The same features as Plus. Paying more is just a way to support the app.",
 };
 
 /** Why another screen opened Plans. */
@@ -28,7 +28,7 @@ export function planStatus({ tier, source, status, legacySubscription, bought }:
 		legacySubscription === "ended" && "Your legacy subscription has ended.",
 		source === "legacy_subscription" &&
 			bought !== "free" &&
-			`You also own ${TIER_NAMES[bought]}, which stays when it ends.`,
+			`You also own ${TIER_NAMES[bought]}, which does not expire.`,
 		status === "pending" && "A purchase is pending. Your plan changes when it completes.",
 	];
 	return sentences.filter(Boolean).join(" ");

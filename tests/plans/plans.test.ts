@@ -132,7 +132,7 @@ test("a Pro subscriber who buys Plus keeps Pro, owns Plus, and has it when the s
 	await app.launch();
 	expect(app.entitlement).toEqual(bought);
 	expect(planSummary(bought)).toBe(
-		"Plan: Pro. Your legacy subscription is active. You also own Plus, which stays when it ends.",
+		"Plan: Pro. Your legacy subscription is active. You also own Plus, which does not expire.",
 	);
 	expect(mayBuy(bought)).toBe(false);
 	await app.script({ purchases: [legacy("pro_yearly", false), oneTime("plus")] });
