@@ -6,7 +6,7 @@ const screens = (platform) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
 	testMatch: ["<rootDir>/tests/screens/**/*.test.tsx"],
-	setupFilesAfterEnv: ["<rootDir>/tests/screens/phone-stand-ins.ts"],
+	setupFilesAfterEnv: ["<rootDir>/tests/screens/phone-stand-ins.ts", "<rootDir>/tests/screens/image-stand-ins.ts"],
 	transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map((pattern) =>
 		pattern.replace("(?!(", `(?!(${ESM_ONLY}|@shopify/|`),
 	),

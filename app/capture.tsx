@@ -6,7 +6,7 @@ import { ShotReview } from "@/components/capture/ShotReview";
 import { TextAction } from "@/components/ui/TextAction";
 import { Viewfinder } from "@/components/capture/Viewfinder";
 import { LIMITS } from "@/core/library/fields";
-import type { MeasuredPhoto } from "@/core/library/measure-photos";
+import type { MeasuredPhoto } from "@/core/library/new-photo";
 import { editorOf, useDraftActions } from "@/hooks/useDraftActions";
 import { useLibrary } from "@/hooks/useLibrary";
 import { useShooting } from "@/hooks/useShooting";
@@ -23,7 +23,8 @@ export default function Capture() {
 	const [leaving, setLeaving] = useState(false);
 	const shooting = useShooting((measured) => {
 		addPhoto(id, measured.photo);
-		setShot(measured);
+		if (measured.reading.ok) setShot(measured);
+		else finish();
 	});
 
 	function finish() {
@@ -48,9 +49,12 @@ export default function Capture() {
 		<Screen
 			title={`Photo ${shot ? photoCount : photoCount + 1} of ${LIMITS.photos}`}
 			bare={!shot}
-			onBack={shot ? retake : leave}
+			onBack={shooting.sighting ? shooting.retake : shot ? retake : leave}
 			action={
-				!shot && photoCount > 0 && shooting.progress === null && { icon: "check", label: "Continue", onPress: finish }
+				!shot &&
+				!shooting.sighting &&
+				photoCount > 0 &&
+				shooting.progress === null && { icon: "check", label: "Continue", onPress: finish }
 			}
 			sheet={leaving && <DiscardSheet draftId={id} onStay={() => setLeaving(false)} />}
 		>

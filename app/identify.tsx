@@ -1,34 +1,40 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { ScanResults } from "@/components/identify/ScanResults";
+import { LiveCamera } from "@/components/capture/LiveCamera";
+import { JustSaved } from "@/components/identify/JustSaved";
+import { OneStray } from "@/components/identify/OneStray";
+import { SeveralStrays } from "@/components/identify/SeveralStrays";
+import { WaitingPhotos } from "@/components/identify/WaitingPhotos";
 import { Screen } from "@/components/ui/Screen";
 import { TextAction } from "@/components/ui/TextAction";
-import { Viewfinder } from "@/components/capture/Viewfinder";
-import { WaitingPhotos } from "@/components/identify/WaitingPhotos";
 import { Words } from "@/components/ui/Words";
-import { beginSession } from "@/core/library/identify";
-import type { MeasuredPhoto } from "@/core/library/measure-photos";
 import { useHasKeys } from "@/hooks/useKeyGrid";
-import { useLibrary } from "@/hooks/useLibrary";
-import { useShooting } from "@/hooks/useShooting";
+import { useSavedStray } from "@/hooks/useSavedStray";
+import { useStrays } from "@/hooks/useStrays";
 
 export default function Identify() {
-	const library = useLibrary();
 	const hasKeys = useHasKeys();
-	const [unknown, setUnknown] = useState<MeasuredPhoto | null>(null);
-	const shooting = useShooting(async (measured) => {
-		await beginSession(library, measured.photo);
-		setUnknown(measured);
-	});
+	const strays = useStrays();
+	const { camera, cutOuts } = strays;
+	const [savedId, setSavedId] = useState<string>();
+	useSavedStray(setSavedId);
+	if (savedId && camera.progress !== null) setSavedId(undefined);
 
-	if (unknown) return <ScanResults unknown={unknown} onRetake={() => setUnknown(null)} />;
+	const { sighting } = camera;
+	if (sighting && sighting.keys.length > 1) return <SeveralStrays strays={strays} sighting={sighting} />;
+	if (sighting || cutOuts.size === 1) return <OneStray strays={strays} />;
 
 	return (
-		<Screen title="Identify" bare={hasKeys}>
+		<Screen
+			title="Identify"
+			bare={hasKeys}
+			action={{ icon: "history", label: "Earlier scans", onPress: () => router.push("/earlier-scans") }}
+		>
 			{hasKeys && (
-				<Viewfinder shooting={shooting}>
+				<LiveCamera shooting={camera}>
+					{savedId && <JustSaved keyId={savedId} />}
 					<WaitingPhotos />
-				</Viewfinder>
+				</LiveCamera>
 			)}
 			{hasKeys === false && (
 				<>

@@ -1,30 +1,43 @@
 import { useEffect } from "react";
-import { remakeSomeSignatures } from "@/core/library/measure-photos";
+import { logged } from "@/core/error-log";
+import { countWaitingPhotos, measureWaitingPhotos } from "@/core/library/measure-photos";
 import { createQueue } from "@/core/queue";
-import { breathe } from "@/device/breather";
+import { whileAwake } from "@/device/keep-awake";
+import { createBackgroundPause } from "@/device/pacing";
+import { openStoredPhoto } from "@/device/shot";
 import { useLibrary } from "./useLibrary";
 
 const SETTLE_MS = 500;
-const REST_MS = 16;
 
 const inTurn = createQueue();
 
-/** After the start and after each change: readies fingerprints for the next scan, and remakes those that wait. */
+/** After the start and after each change: readies fingerprints for the next scan, and measures photos that wait. */
 export function useBackgroundWork() {
 	const library = useLibrary();
 	useEffect(() => {
 		let stopped = false;
+		let queued = false;
 		let timer: ReturnType<typeof setTimeout>;
 
 		async function work() {
+			queued = false;
+			if (stopped) return;
 			await library.signatures();
-			while (!stopped && (await remakeSomeSignatures(library, () => breathe(REST_MS))));
+			if ((await countWaitingPhotos(library)) === 0) return;
+			const measurer = { open: openStoredPhoto, pause: createBackgroundPause() };
+			await whileAwake(() => measureWaitingPhotos(library, measurer, () => stopped));
+		}
+
+		function enqueue() {
+			if (queued) return;
+			queued = true;
+			// After a failure, such as a full disk, the photos go on waiting and Identify goes on saying so.
+			inTurn(work).catch(logged("measure waiting photos"));
 		}
 
 		function schedule() {
 			clearTimeout(timer);
-			// After a failure, such as a full disk, the photos go on waiting and Identify goes on saying so.
-			timer = setTimeout(() => inTurn(work).catch(() => undefined), SETTLE_MS);
+			timer = setTimeout(enqueue, SETTLE_MS);
 		}
 
 		schedule();

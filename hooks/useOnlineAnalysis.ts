@@ -1,18 +1,20 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 import type { AnalysisClient } from "@/core/analysis/contract";
-import { analyzeOnline } from "@/core/analysis/deeper-analysis";
-import type { Photo } from "@/core/library/model";
-import type { Match } from "@/core/recognition/score";
+import { analyzeOnline, type OnlineResult } from "@/core/analysis/deeper-analysis";
+import type { MeasuredPhoto } from "@/core/library/new-photo";
+import { readOutcome } from "@/core/library/scans";
 import { useLibrary } from "./useLibrary";
 
 /** One photo's online analysis. Once it is cancelled, or its screen has gone, nothing more is heard of it. */
-export function useOnlineAnalysis(photo: Photo, onMatches: (matches: Match[]) => void) {
+export function useOnlineAnalysis(stray: MeasuredPhoto, onMatches: (result: OnlineResult) => void) {
 	const library = useLibrary();
 	const running = useRef<AbortController | null>(null);
 	const { mutate, reset, isPending, data, error } = useMutation({
-		mutationFn: ({ client, signal }: { client: AnalysisClient; signal: AbortSignal }) =>
-			analyzeOnline(library, client, photo, signal),
+		async mutationFn({ client, signal }: { client: AnalysisClient; signal: AbortSignal }) {
+			const { added } = await readOutcome(library, stray.photo.id);
+			return analyzeOnline(library, client, stray, { cancel: signal, exceptPhotoId: added?.photoId });
+		},
 		gcTime: 0,
 	});
 	useEffect(() => () => running.current?.abort(), []);
@@ -23,7 +25,7 @@ export function useOnlineAnalysis(photo: Photo, onMatches: (matches: Match[]) =>
 		mutate(
 			{ client, signal: running.current.signal },
 			{
-				onSuccess: (matches) => matches.length > 0 && onMatches(matches),
+				onSuccess: (result) => result.matches.length > 0 && onMatches(result),
 				onSettled: () => (running.current = null),
 			},
 		);
@@ -35,5 +37,5 @@ export function useOnlineAnalysis(photo: Photo, onMatches: (matches: Match[]) =>
 		running.current = null;
 	}
 
-	return { start, cancel, waiting: isPending, matches: data, error };
+	return { start, cancel, waiting: isPending, matches: data?.matches, error };
 }

@@ -1,64 +1,78 @@
 import { router } from "expo-router";
-import { useState } from "react";
-import { findKey, withCards } from "@/core/library/browse";
-import { addPhotoToKey } from "@/core/library/edit-keys";
-import { LIMITS } from "@/core/library/fields";
-import { closestPhoto, identify, MOST_RESULTS, recordChoice, recordOnlineResults } from "@/core/library/identify";
-import type { Photo } from "@/core/library/model";
-import type { Match } from "@/core/recognition/score";
+import type { OnlineResult } from "@/core/analysis/deeper-analysis";
+import { removePhotoFromKey } from "@/core/library/edit-keys";
+import { identify, judgeMatches } from "@/core/library/identify";
+import type { Library } from "@/core/library/library";
+import type { KeyCard, Photo } from "@/core/library/model";
+import type { MeasuredPhoto } from "@/core/library/new-photo";
+import { addScanToKey, readOutcome, recordChoice, recordScan } from "@/core/library/scans";
+import { refreshLibraryQueries } from "@/stores/queries";
+import { offerUndo } from "@/stores/undo";
 import { useAction } from "./useAction";
-import { editorOf, useDraftActions } from "./useDraftActions";
+import { useDraftActions } from "./useDraftActions";
 import { useLibrary, useLibraryQuery } from "./useLibrary";
-import { useReading } from "./useReading";
 
 export type Scan = ReturnType<typeof useScan>;
 
-/** The matches for an unknown key's photo, and what can be done with them. */
-export function useScan(photo: Photo) {
+/** Kept beside the stray, so that they are still there after a look at the shot's other keys. */
+const onlineResults = new WeakMap<MeasuredPhoto, OnlineResult>();
+
+async function readResults(library: Library, stray: MeasuredPhoto) {
+	const { reading } = stray;
+	const outcome = await readOutcome(library, stray.photo.id);
+	const ownCopy = outcome.added?.photoId;
+	const online = onlineResults.get(stray);
+	if (reading.ok && !online) return { ...outcome, online: false, ...(await identify(library, reading, ownCopy)) };
+	const key = reading.ok && !online?.shape ? reading : { signature: null, shape: online?.shape ?? null };
+	return { ...outcome, online: Boolean(online), ...(await judgeMatches(library, key, online?.matches ?? [], ownCopy)) };
+}
+
+export type ScanResults = Awaited<ReturnType<typeof readResults>>;
+
+/** A stray's matches, the server's once it has given any, as they stand against the library now. */
+export const useScanResults = (stray: MeasuredPhoto) =>
+	useLibraryQuery(["scan", stray.photo.id], (library) => readResults(library, stray));
+
+/** An unknown key's results, and what can be done with them. */
+export function useScan(stray: MeasuredPhoto) {
 	const library = useLibrary();
 	const { beginCopy } = useDraftActions();
 	const { run, runAlways, error } = useAction();
-	const [online, setOnline] = useState<Match[] | null>(null);
-	const [choice, setChoice] = useState<{ keyId: string; photo: "offered" | "no-room" | "added" } | null>(null);
+	const { data: results, error: loadError } = useScanResults(stray);
+	const { photo } = stray;
 
-	const matches = useLibraryQuery(
-		["matches", photo.id, online],
-		async () => {
-			const onDevice = await identify(library, photo);
-			return { onDevice, shown: await withCards(library, online ?? onDevice) };
-		},
-		{ keepShown: true },
-	);
-
-	function showOnline(found: Match[]) {
-		const best = found.slice(0, MOST_RESULTS);
-		setOnline(best);
-		void runAlways(() => recordOnlineResults(library, photo.id, best));
-	}
+	const showOnline = (result: OnlineResult) =>
+		runAlways(async () => {
+			onlineResults.set(stray, result);
+			await refreshLibraryQueries();
+			await recordScan(library, photo, "online", await readResults(library, stray));
+		});
 
 	const confirm = (keyId: string) =>
-		run(async () => {
+		runAlways(async () => {
+			if (results?.chosenKeyId === keyId) return;
 			await recordChoice(library, photo.id, keyId);
-			const key = await findKey(library, keyId);
-			setChoice({ keyId, photo: key && key.photos.length < LIMITS.photos ? "offered" : "no-room" });
+			await refreshLibraryQueries();
 		});
 
-	const addPhoto = (keyId: string) =>
+	const addPhoto = ({ id, label }: KeyCard, onAdded?: () => void) =>
 		run(async () => {
-			await addPhotoToKey(library, keyId, photo);
-			setChoice({ keyId, photo: "added" });
+			if ((await readOutcome(library, photo.id)).added) return;
+			const copyId = await addScanToKey(library, photo, id);
+			offerUndo(
+				`Photo added to ${label}`,
+				() => removePhotoFromKey(library, id, copyId),
+				async () => undefined,
+			);
+			onAdded?.();
+			await refreshLibraryQueries();
 		});
 
-	const addAsNewKey = () => run(async () => router.replace(editorOf(await beginCopy({ photos: [photo] }))));
+	const addAsNewKey = (source: Photo) =>
+		run(async () => {
+			const draft = await beginCopy({ photos: [source] });
+			router.push({ pathname: "/editor", params: { draft, from: "identify" } });
+		});
 
-	return { matches: matches.data, loadError: matches.error, choice, error, showOnline, confirm, addPhoto, addAsNewKey };
-}
-
-/** The photo of a saved key to set beside the unknown one, once it has been measured. */
-export function useCounterpart({ id, signature }: Photo, keyId: string | undefined) {
-	const { data: photo } = useLibraryQuery(["closest", id, keyId], async (library) =>
-		signature && keyId ? closestPhoto(library, keyId, signature) : null,
-	);
-	const reading = useReading(photo?.path);
-	return photo && reading ? { photo, reading } : undefined;
+	return { results, loadError, error, showOnline, confirm, addPhoto, addAsNewKey };
 }

@@ -1,39 +1,38 @@
-import { useState } from "react";
-import { type MeasuredPhoto, measurePhoto } from "@/core/library/measure-photos";
-import { breathe } from "@/device/breather";
-import { developShot, type Shot } from "@/device/shot";
-import { useAction } from "./useAction";
+import { cutOut, keepWhole, type MeasuredPhoto } from "@/core/library/new-photo";
+import type { OpenPicture } from "@/core/library/open-picture";
+import { keyAt, refusalOf, showsSeveralKeys } from "@/core/library/sighting";
+import type { FoundKey } from "@/core/recognition/read-key";
 import { useLibrary } from "./useLibrary";
-import { rememberReading } from "./useReading";
+import { useSighting } from "./useSighting";
 
 export type Shooting = ReturnType<typeof useShooting>;
 
-/** Turns a shot into a measured photo. `onPhoto` takes over its staged file. */
+/**
+ * Turns a shot into the photo of one key. `onPhoto` takes over its staged file, and is given a refused reading only
+ * when the user chose to keep the shot as a picture.
+ */
 export function useShooting(onPhoto: (measured: MeasuredPhoto) => void | Promise<void>) {
 	const library = useLibrary();
-	const { run, error } = useAction();
-	const [progress, setProgress] = useState<number | null>(null);
-	// Kept here, so that the torch is still on for a retake.
-	const [torch, setTorch] = useState(false);
 
-	function showProgress(fraction: number) {
-		setProgress(fraction);
-		return breathe();
+	async function take(picture: OpenPicture, key: FoundKey | undefined) {
+		if (!key?.reading.ok) return false;
+		await onPhoto(await cutOut(library, picture, key));
+		return true;
 	}
 
-	const shoot = (source: () => Promise<Shot | null>) =>
-		run(async () => {
-			const shot = await source();
-			if (!shot) return;
-			setProgress(0);
-			try {
-				const measured = await measurePhoto(library, await developShot(shot), showProgress);
-				rememberReading(measured);
-				await onPhoto(measured);
-			} finally {
-				setProgress(null);
-			}
+	const camera = useSighting((picture, keys, tapped) => {
+		const usable = keys.filter(({ reading }) => reading.ok);
+		if (tapped) return take(picture, keyAt(usable, tapped));
+		return take(picture, showsSeveralKeys(keys) ? undefined : keys.at(0));
+	});
+
+	const choose = (key: FoundKey) => camera.withSighting(({ picture }) => take(picture, key));
+
+	const keepAsPicture = () =>
+		camera.withSighting(async ({ picture, keys }) => {
+			await onPhoto(await keepWhole(library, picture, refusalOf(keys)));
+			return true;
 		});
 
-	return { shoot, run, progress, error, torch, setTorch };
+	return { ...camera, choose, keepAsPicture };
 }

@@ -2,9 +2,9 @@ import { Command } from "commander";
 import { messageOf } from "@/core/failure";
 import { addBackupCommands } from "./commands/backup";
 import { addCsvCommands } from "./commands/csv";
-import { addFingerprintCommand } from "./commands/fingerprint";
 import { addGainCommand } from "./commands/gain";
 import { addListCommand } from "./commands/list";
+import { addPhotoCommands } from "./commands/photos";
 
 const program = new Command("keys")
 	.description("Measures key photos, and opens libraries and backups without a phone.")
@@ -13,7 +13,7 @@ const program = new Command("keys")
 addBackupCommands(program);
 addCsvCommands(program);
 addListCommand(program);
-addFingerprintCommand(program);
+addPhotoCommands(program);
 addGainCommand(program);
 
 program.parseAsync().catch((error) => {

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import { type DuplicateCandidate, looksAlike } from "@/core/library/duplicates";
-import { useReading } from "@/hooks/useReading";
 import { SHAPE_ONLY } from "@/components/capture/advice";
 import { KeyLine, openKey } from "@/components/ui/KeyLine";
 import { Row } from "@/components/ui/Row";
@@ -10,8 +9,7 @@ import { Words } from "@/components/ui/Words";
 
 export function DuplicateLine({ candidate, onMerge }: { candidate: DuplicateCandidate; onMerge(): void }) {
 	const { card, sameCode, likeness } = candidate;
-	const reading = useReading(looksAlike(candidate) ? likeness?.photoPath : undefined);
-	const byPhoto = reading?.ok && reading.shapeOnly ? SHAPE_ONLY : "The photos match.";
+	const byPhoto = likeness?.shapeOnly ? SHAPE_ONLY : "The photos match.";
 	return (
 		<View style={styles.candidate}>
 			<KeyLine card={card} score={likeness?.score} />

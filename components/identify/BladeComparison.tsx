@@ -1,26 +1,49 @@
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import type { MeasuredPhoto } from "@/core/library/measure-photos";
-import type { KeyCard } from "@/core/library/model";
-import { useCounterpart } from "@/hooks/useScan";
-import { BladeView } from "./BladeView";
+import type { Photo } from "@/core/library/model";
+import { compareCuts } from "@/core/recognition/compare-cuts";
+import type { KeyShape } from "@/core/recognition/shape";
+import { counted } from "@/core/text";
 import { SPACE } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
+import { BladeView } from "./BladeView";
 
-/** The unknown key's blade above a saved key's, in the same pose, to check the cuts by eye. */
-export function BladeComparison({ unknown, card }: { unknown: MeasuredPhoto; card: KeyCard }) {
-	const saved = useCounterpart(unknown.photo, card.id);
-	if (!unknown.reading.ok) return null;
+interface Blade {
+	photo: Photo;
+	shape: KeyShape;
+}
+
+/** The unknown key's blade above a saved key's, in the same pose, with a ring on both wherever their cuts differ. */
+export function BladeComparison({ stray, saved, label }: { stray: Blade; saved: Blade; label: string }) {
+	const cuts = useMemo(() => compareCuts(stray.shape, saved.shape), [stray.shape, saved.shape]);
+	const differences = cuts.outcome === "different" ? cuts.differences : [];
 	return (
 		<View style={styles.pair}>
 			<Words size="small" muted>
 				Your key above, the saved key below
 			</Words>
-			<BladeView label="Your key's blade" photo={unknown.photo} pose={unknown.reading.pose} />
 			<BladeView
-				label={`The blade of ${card.label}`}
-				photo={saved?.photo}
-				pose={saved?.reading.ok ? saved.reading.pose : undefined}
+				label="Your key's blade"
+				photo={stray.photo}
+				pose={cuts.strayPose}
+				marks={differences.map(({ onStray }) => onStray)}
 			/>
+			<BladeView
+				label={`The blade of ${label}`}
+				photo={saved.photo}
+				pose={saved.shape.pose}
+				marks={differences.map(({ onSaved }) => onSaved)}
+			/>
+			{cuts.outcome === "different" && (
+				<Words>
+					{differences.length > 0
+						? `The cuts differ in ${counted(differences.length, "ringed place")}.`
+						: "The cuts differ."}
+				</Words>
+			)}
+			{cuts.outcome === "unclear" && stray.shape.kind !== "uncut" && saved.shape.kind !== "uncut" && (
+				<Words>Not every cut could be checked. Compare them by eye.</Words>
+			)}
 		</View>
 	);
 }

@@ -1,14 +1,19 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import Svg from "react-native-svg";
 import type { Photo } from "@/core/library/model";
-import type { BladePose } from "@/core/recognition/read-key";
+import { distance, frameBetween, type Point, toFrame } from "@/core/recognition/math/geometry";
+import type { BladePose } from "@/core/recognition/shape";
+import { HaloLine } from "@/components/capture/HaloLine";
 import { StoredPhoto } from "@/components/ui/StoredPhoto";
 
 const BLADE_SHARE_OF_WIDTH = 0.8;
+const ASPECT = 2.5;
+const RING_RADIUS = 16;
 
 /** The photo turned, scaled and flipped about its centre until the blade lies across the middle, cuts on top. */
 function placement(photo: Photo, { shoulder, tip, mirrored }: BladePose, frameWidth: number) {
-	const scale = (BLADE_SHARE_OF_WIDTH * frameWidth) / Math.hypot(tip.x - shoulder.x, tip.y - shoulder.y);
+	const scale = (BLADE_SHARE_OF_WIDTH * frameWidth) / distance(shoulder, tip);
 	return {
 		width: photo.width * scale,
 		height: photo.height * scale,
@@ -21,8 +26,24 @@ function placement(photo: Photo, { shoulder, tip, mirrored }: BladePose, frameWi
 	};
 }
 
-/** Without a photo it holds its place while one is measured. */
-export function BladeView({ label, photo, pose }: { label: string; photo?: Photo; pose?: BladePose }) {
+/** A ring round the place where `placement` puts a point of the photo. */
+function ringAround(point: Point, { shoulder, tip, mirrored }: BladePose, frameWidth: number) {
+	const length = BLADE_SHARE_OF_WIDTH * frameWidth;
+	const { x, y } = toFrame(frameBetween(shoulder, tip, length), point);
+	const half = (across: number) => `a${RING_RADIUS} ${RING_RADIUS} 0 1 0 ${across} 0`;
+	const left = (frameWidth - length) / 2 + x - RING_RADIUS;
+	return `M${left} ${frameWidth / ASPECT / 2 + (mirrored ? -y : y)}${half(2 * RING_RADIUS)}${half(-2 * RING_RADIUS)}`;
+}
+
+interface Props {
+	label: string;
+	photo: Photo;
+	pose: BladePose;
+	/** Places to ring, in the photo's pixels. */
+	marks: Point[];
+}
+
+export function BladeView({ label, photo, pose, marks }: Props) {
 	const [width, setWidth] = useState(0);
 	return (
 		<View
@@ -32,15 +53,21 @@ export function BladeView({ label, photo, pose }: { label: string; photo?: Photo
 			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
 			style={styles.frame}
 		>
-			{photo && pose && width > 0 && (
+			{width > 0 && (
 				<View style={placement(photo, pose, width)}>
 					<StoredPhoto path={photo.path} style={StyleSheet.absoluteFill} />
 				</View>
+			)}
+			{width > 0 && marks.length > 0 && (
+				<Svg width={width} height={width / ASPECT} style={styles.marks}>
+					<HaloLine path={marks.map((mark) => ringAround(mark, pose, width)).join("")} width={1.5} />
+				</Svg>
 			)}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	frame: { aspectRatio: 2.5, overflow: "hidden", alignItems: "center", justifyContent: "center" },
+	frame: { aspectRatio: ASPECT, overflow: "hidden", alignItems: "center", justifyContent: "center" },
+	marks: { position: "absolute", left: 0, top: 0 },
 });

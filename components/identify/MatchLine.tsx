@@ -1,49 +1,66 @@
 import { StyleSheet, View } from "react-native";
-import type { MeasuredPhoto } from "@/core/library/measure-photos";
-import type { KeyCard } from "@/core/library/model";
-import type { Scan } from "@/hooks/useScan";
-import { BladeComparison } from "./BladeComparison";
+import { LIMITS } from "@/core/library/fields";
+import type { Candidate } from "@/core/library/identify";
+import type { MeasuredPhoto } from "@/core/library/new-photo";
+import type { Scan, ScanResults } from "@/hooks/useScan";
 import { KeyLine } from "@/components/ui/KeyLine";
 import { Notice } from "@/components/ui/Notice";
 import { Row } from "@/components/ui/Row";
 import { TextAction } from "@/components/ui/TextAction";
 import { SPACE } from "@/components/ui/theme";
+import { BladeComparison } from "./BladeComparison";
+import { MatchFacts } from "./MatchFacts";
 
 interface Props {
-	unknown: MeasuredPhoto;
-	card: KeyCard;
-	score: number;
+	stray: MeasuredPhoto;
+	candidate: Candidate;
 	scan: Scan;
-	compared: boolean;
-	onCompare(): void;
+	results: ScanResults;
+	/** The one line that shows its facts and its blade. */
+	open: boolean;
+	onOpen(): void;
 }
 
-const OUTCOMES = {
-	offered: "Confirmed.",
-	"no-room": "Confirmed. This key has no room for another photo.",
-	added: "Photo added.",
-};
+export function MatchLine({ stray, candidate: { key, card, score, closest }, scan, results, open, onOpen }: Props) {
+	const { shape, chosenKeyId, added } = results;
+	const chosen = chosenKeyId === key.id;
+	const hasRoom = key.photos.length < LIMITS.photos;
+	const wantsPhoto = chosen && stray.reading.ok && !added;
 
-export function MatchLine({ unknown, card, score, scan, compared, onCompare }: Props) {
-	const outcome = scan.choice?.keyId === card.id ? scan.choice.photo : null;
+	function confirm() {
+		onOpen();
+		void scan.confirm(key.id);
+	}
+
 	return (
 		<View style={styles.match}>
 			<KeyLine card={card} score={score} />
-			{compared && <BladeComparison unknown={unknown} card={card} />}
-			<Notice message={outcome && OUTCOMES[outcome]} />
+			{open && <MatchFacts details={key} onCounted={confirm} />}
+			{open && shape && closest && (
+				<BladeComparison stray={{ photo: stray.photo, shape }} saved={closest} label={key.label} />
+			)}
+			{added?.keyId === key.id ? (
+				<Notice message="Photo added." />
+			) : (
+				chosen && (
+					<Notice
+						message={wantsPhoto && !hasRoom ? "Confirmed. This key has no room for another photo." : "Confirmed."}
+					/>
+				)
+			)}
 			<Row>
-				{!outcome && (
-					<TextAction size="title" label={`This is it: ${card.label}`} onPress={() => scan.confirm(card.id)}>
+				{!chosen && (
+					<TextAction size="title" label={`This is it: ${key.label}`} onPress={confirm}>
 						This is it
 					</TextAction>
 				)}
-				{outcome === "offered" && (
-					<TextAction size="title" onPress={() => scan.addPhoto(card.id)}>
+				{wantsPhoto && hasRoom && (
+					<TextAction size="title" onPress={() => scan.addPhoto(card)}>
 						Add this photo to the key
 					</TextAction>
 				)}
-				{!compared && unknown.reading.ok && (
-					<TextAction size="title" label={`Compare with ${card.label}`} onPress={onCompare}>
+				{!open && shape && (
+					<TextAction size="title" label={`Compare with ${key.label}`} onPress={onOpen}>
 						Compare
 					</TextAction>
 				)}

@@ -2,8 +2,8 @@ import { useNetworkState } from "expo-network";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { MAX_FINGERPRINTS } from "@/core/analysis/contract";
-import type { Photo } from "@/core/library/model";
-import type { Match } from "@/core/recognition/score";
+import type { OnlineResult } from "@/core/analysis/deeper-analysis";
+import type { MeasuredPhoto } from "@/core/library/new-photo";
 import { analysisClient } from "@/device/analysis";
 import { useOnlineAnalysis } from "@/hooks/useOnlineAnalysis";
 import { usePlan } from "@/hooks/usePlan";
@@ -15,13 +15,13 @@ const WHAT_IS_SENT =
 	"Sends this photo and your keys' fingerprints, which describe their cuts. The server keeps nothing.";
 
 interface Props {
-	photo: Photo;
+	stray: MeasuredPhoto;
 	signatureCount: number;
-	onMatches(matches: Match[]): void;
+	onMatches(result: OnlineResult): void;
 }
 
-export function OnlineOffer({ photo, signatureCount, onMatches }: Props) {
-	const { start, cancel, waiting, matches, error } = useOnlineAnalysis(photo, onMatches);
+export function OnlineOffer({ stray, signatureCount, onMatches }: Props) {
+	const { start, cancel, waiting, matches, error } = useOnlineAnalysis(stray, onMatches);
 	const paidFor = usePlan().onlineAnalysis;
 	// Undefined until the system has answered.
 	const offline = useNetworkState().isInternetReachable === false;
@@ -39,8 +39,7 @@ export function OnlineOffer({ photo, signatureCount, onMatches }: Props) {
 		else if (analysisClient) start(analysisClient);
 	}
 
-	if (matches)
-		return <Notice message={matches.length > 0 ? "Showing online matches." : "Online analysis found no match."} />;
+	if (matches?.length === 0) return <Notice message="Online analysis found no match." />;
 
 	// The action stays where it is while waiting, so that a double tap cannot land on Cancel.
 	return (

@@ -12,7 +12,7 @@ export function Thumbnail({ path, size }: { path: string | null; size?: number }
 			style={[styles.square, { width: size ?? "100%" }, !path && { borderWidth: 1, borderColor: muted }]}
 		>
 			{path ? (
-				<StoredPhoto thumbnail path={path} style={StyleSheet.absoluteFill} />
+				<StoredPhoto thumbnail path={path} contentFit="contain" style={StyleSheet.absoluteFill} />
 			) : (
 				<MaterialIcons name="vpn-key" size={28} color={muted} />
 			)}

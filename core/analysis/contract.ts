@@ -20,6 +20,8 @@ export const sentFingerprintSchema = z.object({
 // Rounding can carry a perfect score a hair past 1.
 export const replySchema = z.object({
 	results: z.array(z.object({ keyId: z.string(), score: z.number().check(z.gte(-1), z.lte(1.001)) })),
+	/** The server's own reading of the key, as `encodeShape` writes it, in the pixels of the JPEG that was sent. */
+	shape: z.optional(z.string()),
 });
 
 /** One for each photo, so a key may appear several times. */

@@ -1,9 +1,10 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 import * as z from "zod/mini";
 import { fieldRules } from "@/core/library/fields";
-import type { Key, LibraryContents, Photo, Tag } from "@/core/library/model";
+import type { Key, LibraryContents, Measurement, Photo, Tag } from "@/core/library/model";
 import { fingerprintFromBytes, fingerprintToBytes } from "@/core/library/fingerprint-bytes";
 import { FINGERPRINT_LENGTH, FINGERPRINT_VERSION, hashOf, type Signature } from "@/core/recognition/fingerprint";
+import { decodeShape } from "@/core/recognition/shape";
 import { damaged } from "./failure";
 import { bytesOfBase64, instantRule, jsonFromBytes, jsonToBytes, validated } from "./json";
 import { checkLimit } from "./limits";
@@ -45,6 +46,7 @@ const photoRule = z.object({
 	// A bad fingerprint is no loss: it is made again from the photo.
 	fingerprint: z.optional(z.unknown()),
 	fingerprintVersion: z.optional(z.unknown()),
+	shape: z.optional(z.unknown()),
 });
 
 const tagRule = z.object({
@@ -68,14 +70,25 @@ function recordsById<Rule extends z.ZodMiniType<{ id: string }>>(rule: Rule, val
 }
 
 /** The hash is derived again, so that it cannot disagree with its fingerprint. */
-function signatureOf({ fingerprint: text, fingerprintVersion }: z.output<typeof photoRule>): Signature | null {
-	if (fingerprintVersion !== FINGERPRINT_VERSION || typeof text !== "string") return null;
+function signatureOf(text: unknown): Signature | null {
+	if (typeof text !== "string") return null;
 	const bytes = bytesOfBase64(text, FINGERPRINT_LENGTH * Float32Array.BYTES_PER_ELEMENT);
 	if (!bytes) return null;
 	const fingerprint = fingerprintFromBytes(bytes);
 	let energy = 0;
 	for (let index = 0; index < fingerprint.length; index++) energy += fingerprint[index] ** 2;
 	return energy > 0 && energy < Infinity ? { fingerprint, hash64: hashOf(fingerprint) } : null;
+}
+
+/** Only a whole measurement of this version is taken. Any other photo waits to be measured again. */
+function measurementOf(record: z.output<typeof photoRule>): Measurement {
+	const waiting = { signature: null, shape: null, signatureVersion: null };
+	if (record.fingerprintVersion !== FINGERPRINT_VERSION) return waiting;
+	if (record.fingerprint === null && record.shape === null)
+		return { ...waiting, signatureVersion: FINGERPRINT_VERSION };
+	const signature = signatureOf(record.fingerprint);
+	if (!signature || typeof record.shape !== "string" || !decodeShape(record.shape)) return waiting;
+	return { signature, shape: record.shape, signatureVersion: FINGERPRINT_VERSION };
 }
 
 /** Reads data.json. A bad record refuses the backup; a reference to a record that is not there is dropped. */
@@ -88,10 +101,7 @@ export function parseContents(bytes: Uint8Array | null): BackupContents {
 
 	for (const record of [...recordsById(photoRule, data.photos, "photo").values()].sort((a, b) => a.order - b.order)) {
 		const { id, width, height, createdAt } = record;
-		const signature = signatureOf(record);
-		photosByKey
-			.get(record.keyId)
-			?.push({ id, width, height, createdAt, signature, signatureVersion: signature && FINGERPRINT_VERSION });
+		photosByKey.get(record.keyId)?.push({ id, width, height, createdAt, ...measurementOf(record) });
 	}
 	return {
 		keys: keys.map((key) => ({
@@ -109,7 +119,7 @@ export function contentsToBytes({ keys, tags }: LibraryContents): Uint8Array {
 	return jsonToBytes({
 		keys: keys.map(({ photos, ...key }) => key),
 		photos: keys.flatMap((key) =>
-			key.photos.map(({ id, width, height, createdAt, signature, signatureVersion }, order) => ({
+			key.photos.map(({ id, width, height, createdAt, signature, shape, signatureVersion }, order) => ({
 				id,
 				keyId: key.id,
 				width,
@@ -118,7 +128,8 @@ export function contentsToBytes({ keys, tags }: LibraryContents): Uint8Array {
 				createdAt,
 				fingerprint: signature && toBase64(fingerprintToBytes(signature.fingerprint)),
 				hash64: signature && signature.hash64,
-				fingerprintVersion: signature && signatureVersion,
+				shape,
+				fingerprintVersion: signatureVersion,
 			})),
 		),
 		tags: tags.filter((tag) => usedTagIds.has(tag.id)),

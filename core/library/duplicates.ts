@@ -1,9 +1,10 @@
-import { DUPLICATE_SCORE, rankKeys } from "@/core/recognition/score";
+import { matchKey } from "@/core/recognition/match-key";
+import { DUPLICATE_SCORE } from "@/core/recognition/score";
 import { caseless } from "@/core/text";
 import { withCards } from "./browse";
 import type { KeyDraft } from "./edit-keys";
 import type { Library } from "./library";
-import { currentSignatureOf } from "./measure-photos";
+import { measuredKeyOf } from "./measure-photos";
 import type { KeyCard } from "./model";
 
 const MOST_CANDIDATES = 3;
@@ -11,8 +12,8 @@ const MOST_CANDIDATES = 3;
 export interface DuplicateCandidate {
 	card: KeyCard;
 	sameCode: boolean;
-	/** The best score between the two keys' photos, and the draft's photo that gave it; null if either has none. */
-	likeness: { score: number; photoPath: string } | null;
+	/** The best score between the two keys' photos; null if either has none. */
+	likeness: { score: number; shapeOnly: boolean } | null;
 }
 
 export const looksAlike = ({ likeness }: Pick<DuplicateCandidate, "likeness">) =>
@@ -21,7 +22,7 @@ export const looksAlike = ({ likeness }: Pick<DuplicateCandidate, "likeness">) =
 /** Keys that the draft may repeat: those alike in both ways first, then by code, then by photo. */
 export async function findDuplicates(
 	library: Library,
-	draft: KeyDraft,
+	draft: Pick<KeyDraft, "id" | "code" | "photos">,
 	exceptKeyId?: string,
 ): Promise<DuplicateCandidate[]> {
 	const rows = await library.read((sql) =>
@@ -33,15 +34,16 @@ export async function findDuplicates(
 
 	const likenesses = new Map<string, DuplicateCandidate["likeness"]>();
 	for (const photo of draft.photos) {
-		const signature = currentSignatureOf(photo);
-		if (!signature) continue;
-		const signatures = await library.signatures();
+		const key = measuredKeyOf(photo);
+		if (!key) continue;
+		const signatures = (await library.signatures()).filter(({ keyId }) => keyId !== exceptKeyId && keyId !== draft.id);
 		const sameCodeSignatures = signatures.filter(({ keyId }) => withSameCode.has(keyId));
 		for (const { keyId, score } of [
-			...rankKeys(signature, signatures, DUPLICATE_SCORE),
-			...rankKeys(signature, sameCodeSignatures, -1),
+			...matchKey(key, sameCodeSignatures, -1),
+			...matchKey(key, signatures, DUPLICATE_SCORE),
 		]) {
-			if (score > (likenesses.get(keyId)?.score ?? -Infinity)) likenesses.set(keyId, { score, photoPath: photo.path });
+			if (score <= (likenesses.get(keyId)?.score ?? -Infinity)) continue;
+			likenesses.set(keyId, { score, shapeOnly: key.shape.kind === "uncut" });
 		}
 	}
 
@@ -49,5 +51,9 @@ export async function findDuplicates(
 		.filter((keyId) => keyId !== exceptKeyId && keyId !== draft.id)
 		.map((keyId) => ({ keyId, sameCode: withSameCode.has(keyId), likeness: likenesses.get(keyId) ?? null }))
 		.sort((a, b) => Number(b.sameCode) - Number(a.sameCode) || (b.likeness?.score ?? 0) - (a.likeness?.score ?? 0));
-	return withCards(library, candidates.slice(0, MOST_CANDIDATES));
+	// Many keys may share a code, and they must not crowd out the one that is cut alike.
+	const shown = candidates.slice(0, MOST_CANDIDATES);
+	const byPhoto = candidates.find((candidate) => !candidate.sameCode && looksAlike(candidate));
+	if (byPhoto && !shown.includes(byPhoto) && !shown.every(looksAlike)) shown[MOST_CANDIDATES - 1] = byPhoto;
+	return withCards(library, shown);
 }

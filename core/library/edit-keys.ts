@@ -74,8 +74,8 @@ export async function copyPhoto(library: Library, photo: Photo): Promise<Photo> 
 	return { ...photo, id: library.newId(), path };
 }
 
-export async function addPhotoToKey(library: Library, id: string, photo: Photo): Promise<void> {
-	const copy = await copyPhoto(library, photo);
+export async function addPhotoToKey(library: Library, id: string, photo: Photo, copyId = library.newId()) {
+	const copy = { ...(await copyPhoto(library, photo)), id: copyId };
 	try {
 		await library.write(async (sql) => {
 			const [entry] = await readEntries(sql, [id]);
@@ -90,6 +90,19 @@ export async function addPhotoToKey(library: Library, id: string, photo: Photo):
 	} finally {
 		await library.photoFiles.release([copy.path]);
 	}
+}
+
+export async function removePhotoFromKey(library: Library, id: string, photoId: string): Promise<void> {
+	await library.write(async (sql) => {
+		const [entry] = await readEntries(sql, [id]);
+		if (!entry?.photos.some((photo) => photo.id === photoId)) return;
+		const photos = entry.photos.filter((photo) => photo.id !== photoId);
+		const primaryPhotoId = entry.primaryPhotoId === photoId ? (photos.at(0)?.id ?? null) : entry.primaryPhotoId;
+		await putEntries(sql, [
+			{ ...entry, photos, primaryPhotoId, updatedAt: nextUpdatedAt(entry.updatedAt, library.now()) },
+		]);
+	});
+	await library.photoFiles.sweep();
 }
 
 function setDeletedAt(library: Library, id: string, deletedAt: string | null) {

@@ -1,51 +1,84 @@
-import type { Signature } from "@/core/recognition/fingerprint";
-import { type Match, rankKeys, scoreSignatures } from "@/core/recognition/score";
-import { findKey } from "./browse";
+import { compareCuts } from "@/core/recognition/compare-cuts";
+import { matchKey } from "@/core/recognition/match-key";
+import type { Match } from "@/core/recognition/score";
+import type { KeyShape } from "@/core/recognition/shape";
+import { type Verdict, verdictOf } from "@/core/recognition/verdict";
+import { type KeyDetails, withCards } from "./browse";
 import type { Library } from "./library";
-import { currentSignatureOf } from "./measure-photos";
-import type { Photo } from "./model";
+import { type MeasuredKey, measuredKeyOf } from "./measure-photos";
+import type { KeyCard, Photo } from "./model";
+import { readEntries, readTags } from "./read-rows";
+import type { KeySignature } from "./signature-index";
+import { tagFinder } from "./tags";
 
-export const MOST_RESULTS = 5;
-const SESSIONS_KEPT = 20;
+const MOST_RESULTS = 5;
 
-export async function identify(library: Library, photo: Photo): Promise<Match[]> {
-	return photo.signature ? rankKeys(photo.signature, await library.signatures()).slice(0, MOST_RESULTS) : [];
+export interface Candidate {
+	key: KeyDetails;
+	card: KeyCard;
+	score: number;
+	/** The key's photo that is most like the stray. */
+	closest: { photo: Photo; shape: KeyShape } | null;
 }
 
-/** The photo of a key that is most like the signature. */
-export async function closestPhoto(library: Library, keyId: string, signature: Signature): Promise<Photo | null> {
-	const scored = ((await findKey(library, keyId))?.photos ?? []).flatMap((photo) => {
-		const own = currentSignatureOf(photo);
-		return own ? [{ photo, score: scoreSignatures(signature, own) }] : [];
+export interface Identification {
+	verdict: Verdict;
+	/** The stray's shape, as it was compared. */
+	shape: KeyShape | null;
+	/** Best first. */
+	candidates: Candidate[];
+}
+
+/** An unknown key. The server's reading of one comes as a shape alone. */
+type Stray = MeasuredKey | { signature: null; shape: KeyShape | null };
+
+function closestPhoto(stray: Stray, photos: Photo[]): Candidate["closest"] {
+	const measured = photos.flatMap((photo) => {
+		const key = measuredKeyOf(photo);
+		return key ? { photo, ...key } : [];
 	});
-	return scored.sort((a, b) => b.score - a.score).at(0)?.photo ?? null;
-}
-
-/** Records a scan under its photo's id, and takes over the staged file. Older scans go, with their photos. */
-export async function beginSession(library: Library, photo: Photo): Promise<void> {
-	try {
-		const results = JSON.stringify(await identify(library, photo));
-		await library.write(async (sql) => {
-			await sql.run("INSERT INTO identify_sessions VALUES (?, ?, 'local', ?, NULL, ?)", [
-				photo.id,
-				photo.path,
-				results,
-				photo.createdAt,
-			]);
-			await sql.run("DELETE FROM identify_sessions WHERE rowid <= last_insert_rowid() - ?", [SESSIONS_KEPT]);
-		});
-	} finally {
-		await library.photoFiles.release([photo.path]);
+	if (measured.length < 2) return measured.at(0) ?? null;
+	if (stray.signature) {
+		const signatures = measured.map(({ photo, signature }) => ({ ...signature, keyId: photo.id }));
+		const best = matchKey(stray, signatures, -1).at(0);
+		return measured.find(({ photo }) => photo.id === best?.keyId) ?? measured[0];
 	}
+	const { shape } = stray;
+	return measured.find((saved) => shape && compareCuts(shape, saved.shape).outcome === "same") ?? measured[0];
 }
 
-export const recordOnlineResults = (library: Library, sessionId: string, results: Match[]) =>
-	library.write((sql) =>
-		sql.run("UPDATE identify_sessions SET mode = 'online', results = ? WHERE id = ?", [
-			JSON.stringify(results),
-			sessionId,
-		]),
-	);
+/** Checks the best matches, the phone's or the server's, against the stray's cuts. */
+export async function judgeMatches(
+	library: Library,
+	stray: Stray,
+	matches: Match[],
+	exceptPhotoId?: string,
+): Promise<Identification> {
+	const best = matches.slice(0, MOST_RESULTS);
+	const ids = best.map(({ keyId }) => keyId);
+	const [keys, tags] = await library.read(async (sql) => [await readEntries(sql, ids), await readTags(sql)] as const);
+	const tagsOf = tagFinder(tags);
+	const candidates = (await withCards(library, best)).flatMap(({ card, score }) => {
+		const key = keys.find(({ id }) => id === card.id);
+		if (!key) return [];
+		const photos = key.photos.filter(({ id }) => id !== exceptPhotoId);
+		return { key: { ...key, tags: tagsOf(key.tagIds) }, card, score, closest: closestPhoto(stray, photos) };
+	});
+	const shapes = candidates.map(({ score, closest }) => ({ score, shape: closest?.shape ?? null }));
+	return { verdict: verdictOf(stray.shape, shapes), shape: stray.shape, candidates };
+}
 
-export const recordChoice = (library: Library, sessionId: string, keyId: string) =>
-	library.write((sql) => sql.run("UPDATE identify_sessions SET chosen_key_id = ? WHERE id = ?", [keyId, sessionId]));
+/** A stray's results are read again after every change to a key, and most changes leave its ranking as it was. */
+const rankings = new WeakMap<MeasuredKey, { among: KeySignature[]; exceptPhotoId?: string; matches: Match[] }>();
+
+/** `exceptPhotoId` is the stray's own photo, once it has been added to a key: it would match itself. */
+export async function identify(library: Library, stray: MeasuredKey, exceptPhotoId?: string) {
+	const among = await library.signatures();
+	let ranking = rankings.get(stray);
+	if (ranking?.among !== among || ranking.exceptPhotoId !== exceptPhotoId) {
+		const others = exceptPhotoId ? among.filter(({ photoId }) => photoId !== exceptPhotoId) : among;
+		ranking = { among, exceptPhotoId, matches: matchKey(stray, others) };
+		rankings.set(stray, ranking);
+	}
+	return judgeMatches(library, stray, ranking.matches, exceptPhotoId);
+}

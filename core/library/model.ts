@@ -23,9 +23,13 @@ export interface Photo {
 	createdAt: string;
 	/** Null with the current version: a picture that is not used for matching. */
 	signature: Signature | null;
+	/** The key's outline, pose and kind in this photo's pixels, as `encodeShape` writes them. It goes with `signature`. */
+	shape: string | null;
 	/** The method that last looked at this photo; anything but the current one is waiting to be remade. */
 	signatureVersion: number | null;
 }
+
+export type Measurement = Pick<Photo, "signature" | "shape" | "signatureVersion">;
 
 export interface Tag {
 	id: string;

@@ -30,7 +30,7 @@ export async function readEntries(sql: Sql, ids?: string[]): Promise<KeyEntry[]>
 	for (const key of await readKeys(sql, ids)) entries.set(key.id, { ...key, photos: [] });
 	const rows = await sql.all<PhotoRow>(
 		`SELECT id, key_id AS keyId, path, width, height, created_at AS createdAt,
-			nullif(print_version, 0) AS signatureVersion, hash64, ${FINGERPRINT_AS_HEX}
+			nullif(print_version, 0) AS signatureVersion, shape, hash64, ${FINGERPRINT_AS_HEX}
 		FROM photos WHERE ${among("key_id", ids)} ORDER BY key_id, position`,
 		bound(ids),
 	);

@@ -71,4 +71,10 @@ export const MIGRATIONS = [
 	CREATE TRIGGER session_frees_file AFTER DELETE ON identify_sessions
 		BEGIN INSERT OR IGNORE INTO loose_files VALUES (OLD.path); END;
 	`,
+	`
+	ALTER TABLE photos ADD COLUMN shape TEXT;
+	-- Every photo waits to be measured again, which gives it its shape.
+	UPDATE photos SET print_version = 0;
+	ALTER TABLE identify_sessions ADD COLUMN added_photo_id TEXT;
+	`,
 ];

@@ -1,6 +1,6 @@
 import { caseless, fold, naturalKey } from "@/core/text";
 import { insertRows, LIST, type Transaction } from "./connection";
-import type { Key, KeyEntry, Photo, Tag } from "./model";
+import type { Key, KeyEntry, Measurement, Tag } from "./model";
 import { fingerprintToBytes } from "./fingerprint-bytes";
 
 const KEY_COLUMNS = [
@@ -44,11 +44,12 @@ export async function putKeys(sql: Transaction, keys: Key[]) {
 	for (const key of keys) sql.changedKeyIds.add(key.id);
 }
 
-/** Values for print_version, hash64 and fingerprint. */
-export const signatureColumns = ({ signature, signatureVersion }: Pick<Photo, "signature" | "signatureVersion">) => [
+/** Values for print_version, hash64, fingerprint and shape. */
+export const signatureColumns = ({ signature, signatureVersion, shape }: Measurement) => [
 	signatureVersion ?? 0,
 	signature && signature.hash64,
 	signature && fingerprintToBytes(signature.fingerprint),
+	signature && shape,
 ];
 
 /** Adds or overwrites keys with exactly these photos. The files of photos that go are left for the next sweep. */

@@ -6,6 +6,7 @@ import { createTagResolver } from "@/core/library/tags";
 import { addTags, putEntries } from "@/core/library/write-rows";
 import { FINGERPRINT_VERSION, hashOf } from "@/core/recognition/fingerprint";
 import { openTestLibrary, stagePhoto } from "@/tests/support/library";
+import { sampleShape } from "@/tests/support/photos";
 import { rewritten } from "./independent";
 import { exportBytes, importBytes, listKeys, tinyJpeg } from "./support";
 
@@ -34,6 +35,7 @@ const keysOf = (device) =>
 	);
 
 async function libraryOf(keys) {
+	const shape = await sampleShape();
 	const library = await openTestLibrary();
 	const resolver = createTagResolver([], library.newId);
 	const entries = [];
@@ -43,7 +45,7 @@ async function libraryOf(keys) {
 			const fingerprint = Float32Array.from({ length: 256 }, (_, at) => Math.sin(at * (slot + 1)));
 			const measured =
 				slot % 2
-					? { signature: { fingerprint, hash64: hashOf(fingerprint) }, signatureVersion: FINGERPRINT_VERSION }
+					? { signature: { fingerprint, hash64: hashOf(fingerprint) }, shape, signatureVersion: FINGERPRINT_VERSION }
 					: {};
 			photos.push(
 				await stagePhoto(library, tinyJpeg(6 * number + slot), { id: `photo-${number}-${slot}`, ...measured }),

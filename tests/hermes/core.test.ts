@@ -1,6 +1,7 @@
 import { readdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { scratchFolder } from "@/tests/support/library";
+import { sampleShape } from "@/tests/support/photos";
 import { hasHermes, runOnHermes } from "@/tools/hermes";
 import { libraryPartsIn } from "@/tools/node/library";
 import { dayOfUse } from "./day-of-use";
@@ -11,10 +12,11 @@ const onHermes = hasHermes ? test : test.skip;
 onHermes("the library, the lock and the plans do on Hermes what they do on Node", async () => {
 	const parts = libraryPartsIn(scratchFolder());
 	const tape = {};
-	const onNode = await dayOfUse(recording(parts, tape));
+	const shape = await sampleShape();
+	const onNode = await dayOfUse(recording(parts, tape), shape);
 	await parts.database.close();
 	expect(onNode).toEqual(expect.arrayContaining(["wrong-pin", "blocked", 30_000, "plus"]));
-	expect(JSON.parse(await runOnHermes(join(__dirname, "replay-entry.ts"), tape))).toEqual(onNode);
+	expect(JSON.parse(await runOnHermes(join(__dirname, "replay-entry.ts"), { tape, shape }))).toEqual(onNode);
 });
 
 onHermes("every module of core loads on Hermes", async () => {

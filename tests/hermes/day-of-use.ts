@@ -3,10 +3,12 @@ import { draftOfKey, findCards, findKey, findTagsInUse } from "@/core/library/br
 import { findDuplicates } from "@/core/library/duplicates";
 import { deleteKey, finishDelete, saveKey, stepQuantity } from "@/core/library/edit-keys";
 import { eraseEverything } from "@/core/library/erase-everything";
-import { beginSession, identify } from "@/core/library/identify";
+import { identify } from "@/core/library/identify";
 import { formOf, readForm } from "@/core/library/key-form";
 import { openLibrary } from "@/core/library/library";
+import { measuredKeyOf } from "@/core/library/measure-photos";
 import { mergeDraft } from "@/core/library/merge-draft";
+import { listScans, recordScan } from "@/core/library/scans";
 import { createLock } from "@/core/lock/lock";
 import { createPlans } from "@/core/plans/plans";
 import { createTestStore } from "@/core/plans/test-store";
@@ -15,7 +17,7 @@ import { memoryStore } from "@/tests/support/memory-store";
 
 const now = () => new Date(Date.UTC(2027, 0, 6));
 
-async function workTheLibrary(library, seen) {
+async function workTheLibrary(library, shape, seen) {
 	async function photo(seed) {
 		const fingerprint = Float32Array.from({ length: 256 }, (_, index) => (((index * seed) % 17) - 8) / 64);
 		const path = await library.photoFiles.stage(new Uint8Array([seed]));
@@ -27,6 +29,7 @@ async function workTheLibrary(library, seen) {
 			height: 3,
 			createdAt: now().toISOString(),
 			signature,
+			shape,
 			signatureVersion: FINGERPRINT_VERSION,
 		};
 	}
@@ -45,8 +48,9 @@ async function workTheLibrary(library, seen) {
 	);
 
 	const unknown = await photo(5);
-	await beginSession(library, unknown);
-	seen.push(await identify(library, unknown), chooseFingerprints(await library.signatures(), unknown.signature));
+	const identification = await identify(library, measuredKeyOf(unknown));
+	await recordScan(library, unknown, "local", identification);
+	seen.push(identification.verdict, await listScans(library), chooseFingerprints(await library.signatures(), null));
 	await stepQuantity(library, saved.id, 1);
 	await deleteKey(library, saved.id);
 	await finishDelete(library, saved.id);
@@ -71,11 +75,12 @@ async function workLockAndPlans(files, seen) {
 }
 
 /** Uses the library, the lock and the plans, the same way on any engine, and lists what it saw. */
-export async function dayOfUse({ database, files }) {
+export async function dayOfUse({ database, files }, shape) {
 	let ids = 0;
 	const seen = [];
 	await workTheLibrary(
 		await openLibrary({ database, files, storage: memoryStore(), now, newId: () => `id-${++ids}` }),
+		shape,
 		seen,
 	);
 	await workLockAndPlans(files, seen);

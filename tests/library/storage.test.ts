@@ -23,7 +23,7 @@ test("a key comes back after a restart as it was saved, awkward text and all", a
 	const signature = { fingerprint: Float32Array.from({ length: 256 }, Math.cos), hash64: "00ff00ff00ff00ff" };
 	const photos = [
 		await stagePhoto(library, BYTES),
-		await stagePhoto(library, BYTES, { signature, signatureVersion: 1 }),
+		await stagePhoto(library, BYTES, { signature, shape: "an outline", signatureVersion: 1 }),
 	];
 	const fields = { label: "'); DROP TABLE keys; -- 🔑", code: "007", notes: "a\nb", tags: ["z", "A"] };
 	const { id } = await addKey(library, { ...fields, photos, primaryPhotoId: photos[1].id });
@@ -152,7 +152,10 @@ test("a database of version 1 opens whole", async () => {
 		{ label: "Shed padlock", code: "A12", quantity: 2, notes: "Hook 4", tagIds: [tags[1].id, tags[0].id] },
 	]);
 	expect(keys[1].photos).toMatchObject([
-		{ signatureVersion: 1, signature: { hash64: "0123456789abcdef", fingerprint: new Float32Array(256).fill(0.0625) } },
+		{
+			signatureVersion: null,
+			signature: { hash64: "0123456789abcdef", fingerprint: new Float32Array(256).fill(0.0625) },
+		},
 		{ id: keys[1].primaryPhotoId, signatureVersion: null, signature: null },
 	]);
 });

@@ -19,7 +19,7 @@ async function fill(library) {
 	}
 	const { path } = await stagePhoto(library, bytes);
 	await library.write((sql) =>
-		sql.run("INSERT INTO identify_sessions VALUES ('id', ?, 'local', ?, NULL, '')", [path, SECRET]),
+		sql.run("INSERT INTO identify_sessions VALUES ('id', ?, 'local', ?, NULL, '', NULL)", [path, SECRET]),
 	);
 	for (const folder of Object.values(FOLDERS)) await library.files.write(`${folder}/nested/file`, bytes);
 }

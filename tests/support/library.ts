@@ -45,6 +45,7 @@ export async function stagePhoto(library, bytes, fields = {}) {
 		height: 768,
 		createdAt,
 		signature: null,
+		shape: null,
 		signatureVersion: null,
 		...fields,
 	};
