@@ -2,7 +2,7 @@ import { useState } from "react";
 import { AuditFormats } from "@/components/audit/AuditFormats";
 import { AuditHistory } from "@/components/audit/AuditHistory";
 import { AuditScope } from "@/components/audit/AuditScope";
-import { Meter } from "@/components/ui/Meter";
+import { JobProgress } from "@/components/jobs/JobProgress";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { TextAction } from "@/components/ui/TextAction";
@@ -19,7 +19,7 @@ export default function AuditExport() {
 	const [tagIds, setTagIds] = useState<string[]>([]);
 	const [format, setFormat] = useState<AuditFormat>(pdfAudits ? "pdf" : "csv");
 	const totals = useLibraryQuery(["totals", tagIds], (library) => readTotals(library, tagIds), { keepShown: true });
-	const { start, cancel, busy, progress, error } = useAuditExport();
+	const { start, cancel, step, message } = useAuditExport();
 
 	const isEmpty = totals.data?.keyCount === 0;
 	const whyEmpty = tagIds.length > 0 ? "No key has all of these tags." : "Add keys first.";
@@ -29,18 +29,15 @@ export default function AuditExport() {
 			<AuditScope tagIds={tagIds} onChange={setTagIds} />
 			<AuditFormats format={format} onChange={setFormat} />
 			<Words aria-live="polite">{totals.data ? describeTotals(totals.data) : "Counting…"}</Words>
-			<TextAction disabled={isEmpty || busy} note={isEmpty ? whyEmpty : planNote} onPress={() => start(tagIds, format)}>
+			<TextAction
+				disabled={isEmpty || step !== undefined}
+				note={isEmpty ? whyEmpty : planNote}
+				onPress={() => start(tagIds, format)}
+			>
 				{`Export ${format.toUpperCase()}`}
 			</TextAction>
-			{busy && format === "pdf" && (
-				<>
-					<Meter label="Making the report" fraction={progress} />
-					<TextAction size="title" onPress={cancel}>
-						Cancel
-					</TextAction>
-				</>
-			)}
-			<Notice message={error ?? (totals.error && messageOf(totals.error))} />
+			{step?.stage === "pdf" && <JobProgress label="Making the report" fraction={step.fraction} onCancel={cancel} />}
+			<Notice message={message ?? (totals.error && messageOf(totals.error))} />
 			<AuditHistory />
 		</Screen>
 	);

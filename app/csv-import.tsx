@@ -1,44 +1,29 @@
-import { router } from "expo-router";
+import { CsvOutcome } from "@/components/csv/CsvOutcome";
 import { CsvPreview } from "@/components/csv/CsvPreview";
-import { Meter } from "@/components/ui/Meter";
-import { Notice } from "@/components/ui/Notice";
+import { JobProgress } from "@/components/jobs/JobProgress";
 import { Screen } from "@/components/ui/Screen";
-import { SkippedRows } from "@/components/csv/SkippedRows";
-import { TextAction } from "@/components/ui/TextAction";
 import { Words } from "@/components/ui/Words";
-import { describeOutcome } from "@/core/csv/wording";
 import { goBack } from "@/hooks/useSystemBack";
-import { closeCsvJob, useCsvJob } from "@/stores/csv-import";
+import { closeCsvFile, csvJob, useCsvFile } from "@/stores/csv-import";
 
 function leave() {
 	goBack();
-	closeCsvJob();
-}
-
-function showLibrary() {
-	router.dismissTo("/");
-	closeCsvJob();
+	closeCsvFile();
 }
 
 export default function CsvImport() {
-	const { file, progress, outcome, error } = useCsvJob();
+	const { file } = useCsvFile();
+	const { step, outcome } = csvJob.useJob();
+
+	if (outcome?.name === "done") return <CsvOutcome plan={outcome.result} onBack={leave} />;
+	if (file && !step) return <CsvPreview file={file} message={outcome?.message} onBack={leave} />;
 	return (
-		<Screen title="Import CSV" onBack={leave}>
-			<Words muted>{file?.name ?? "Choose a file under Backup & Import."}</Words>
-			<Notice message={outcome ? describeOutcome(outcome) : error && `${error} Nothing was imported.`} />
-			{outcome ? (
-				<>
-					<SkippedRows rows={outcome.skipped} />
-					<TextAction onPress={showLibrary}>Open Library</TextAction>
-				</>
-			) : progress !== undefined ? (
-				<>
-					<Meter label="Importing" fraction={progress} />
-					{progress > 0 && <TextAction onPress={leave}>Cancel</TextAction>}
-				</>
-			) : (
-				file && <CsvPreview file={file} />
+		<Screen title="Import CSV" onBack={step ? csvJob.cancel : leave}>
+			{step?.stage === "saving" && <JobProgress label="Saving the keys" fraction={step.fraction} />}
+			{step && step.stage !== "saving" && (
+				<JobProgress label="Backing up the library first" fraction={step.fraction} onCancel={csvJob.cancel} />
 			)}
+			{!step && <Words muted>Choose a file under Backup & Import.</Words>}
 		</Screen>
 	);
 }

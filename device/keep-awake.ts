@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { logged } from "@/core/error-log";
 
 let holds = 0;
 
@@ -7,10 +8,11 @@ export function keepAwake(): () => void {
 	const tag = `work-${++holds}`;
 	const held = activateKeepAwakeAsync(tag);
 	// A hidden browser tab refuses, and so does Android between two activities. The work goes on without.
-	const ignore = () => undefined;
-	held.catch(ignore);
+	held.catch(logged("keep the screen on"));
 	// A browser cannot let go of a lock that it has not yet been granted.
-	return () => void held.then(() => deactivateKeepAwake(tag)).catch(ignore);
+	const letGo = () => deactivateKeepAwake(tag).catch(logged("let the screen sleep"));
+	let released: Promise<void> | undefined;
+	return () => void (released ??= held.then(letGo, () => undefined));
 }
 
 export async function whileAwake<T>(work: () => Promise<T>): Promise<T> {

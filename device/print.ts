@@ -7,14 +7,14 @@ import { shareFile } from "./share";
 const { width, height, margin } = PAPER;
 
 /** Prints the page to a PDF and hands that to the share sheet, unless `beforeSharing` throws. */
-export const sharePdf = (name: string, html: string, beforeSharing: () => void) =>
+export const sharePdf = (name: string, html: string, beforeSharing: () => Promise<void>) =>
 	shareFile(name, "application/pdf", async (path) => {
 		// iOS takes its margins from here, Android from the page's style.
 		const margins = { top: margin, right: margin, bottom: margin, left: margin };
 		const printed = new File((await printToFileAsync({ html, width, height, margins })).uri);
 		try {
 			await files.write(path, await printed.bytes());
-			beforeSharing();
+			await beforeSharing();
 		} finally {
 			printed.delete();
 		}

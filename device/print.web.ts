@@ -1,8 +1,8 @@
 import { runErrand } from "./errand";
 
 /** A browser makes a PDF only through its print dialog, whose "Save as PDF" takes the name from the title. */
-export async function sharePdf(name: string, html: string, beforeSharing: () => void): Promise<void> {
-	beforeSharing();
+export async function sharePdf(name: string, html: string, beforeSharing: () => Promise<void>): Promise<void> {
+	await beforeSharing();
 	const frame = document.createElement("iframe");
 	frame.style.cssText = "position: fixed; visibility: hidden";
 	frame.srcdoc = html;

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
-import { readKeyList } from "@/core/csv/read";
+import { readCsvBytes, readKeyList, readSheet } from "@/core/csv/read";
+import { recallLayout } from "@/core/csv/remembered";
 import type { PickedFile } from "@/device/pick-file";
-import { useCsvJob } from "@/stores/csv-import";
+import { openCsvFile } from "@/stores/csv-import";
 import { useLibrary } from "./useLibrary";
 
 export function useCsvImport() {
@@ -9,7 +10,10 @@ export function useCsvImport() {
 
 	/** Reads the file and shows its preview. Throws a Failure if it is no key list. The caller closes the file. */
 	async function openCsv(picked: PickedFile): Promise<void> {
-		useCsvJob.setState({ file: { id: library.newId(), name: picked.name, list: await readKeyList(picked) } }, true);
+		const sheet = readSheet(await readCsvBytes(picked));
+		const last = await recallLayout(library.storage, sheet);
+		const list = readKeyList(last?.sheet ?? sheet, last?.layout);
+		openCsvFile({ name: picked.name, list, laidOut: last ? "as-last-time" : "by-guess" });
 		router.navigate("/csv-import");
 	}
 

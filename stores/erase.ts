@@ -4,7 +4,7 @@ import { eraseEverything } from "@/core/library/erase-everything";
 import type { Library } from "@/core/library/library";
 import { ENTITLEMENT_ITEM } from "@/core/plans/plans";
 import { clearCaches } from "@/device/caches";
-import { closeCsvJob } from "./csv-import";
+import { closeCsvFile } from "./csv-import";
 import { cancelBackupJob, useBackupJob } from "./backup-job";
 import { useDrafts } from "./draft";
 import { useFilter } from "./filter";
@@ -19,7 +19,7 @@ const reset = <State>(store: StoreApi<State>) => store.setState(store.getInitial
 /** Leaves a fresh install, but for the plan. The PIN goes last, so that it guards whatever a failure leaves. */
 export async function deleteAllData(library: Library): Promise<void> {
 	await endAllJobs();
-	closeCsvJob();
+	closeCsvFile();
 	await cancelBackupJob();
 	reset(useBackupJob);
 	reset(useDrafts);

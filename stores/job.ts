@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { logError } from "@/core/error-log";
 import { Failure, isFailure, messageOf } from "@/core/failure";
 import { breathe } from "@/device/breather";
 import { keepAwake } from "@/device/keep-awake";
@@ -24,6 +25,8 @@ export interface JobControls<Stage, Question = never> {
 	progress(stage: Stage, fraction: number): Promise<void>;
 	/** Shows a question as the step, and gives its answer. Throws if the job is cancelled instead. */
 	ask<Answer>(question: (answer: (value: Answer) => void) => Question): Promise<Answer>;
+	/** Says that the work is done, and that what is left, such as a share sheet, waits on the user. */
+	letSleep(): void;
 }
 
 // File calls on a phone never yield by themselves, so a job pauses this often for the screen and for Cancel.
@@ -59,6 +62,7 @@ export function createJob<Stage, Result, Question extends { name: string } = nev
 				}
 				if (cancelled) throw cancellation;
 			},
+			letSleep: () => letSleep(),
 			async ask<Answer>(question: (answer: (value: Answer) => void) => Question) {
 				if (cancelled) throw cancellation;
 				letSleep();
@@ -106,6 +110,7 @@ async function outcomeOf<Result>(work: () => Promise<Result>): Promise<JobOutcom
 	try {
 		return { name: "done", result: await work() };
 	} catch (error) {
+		logError("run a job", error);
 		return { name: isFailure(error, "cancelled") ? "cancelled" : "failed", message: messageOf(error) };
 	}
 }

@@ -7,7 +7,7 @@ import { shareFile } from "@/device/share";
 import { useAction } from "@/hooks/useAction";
 import { useHasKeys } from "@/hooks/useKeyGrid";
 import { useLibrary } from "@/hooks/useLibrary";
-import { useCsvJob } from "@/stores/csv-import";
+import { useCsvFile } from "@/stores/csv-import";
 import { refreshLibraryQueries } from "@/stores/queries";
 import { Notice } from "@/components/ui/Notice";
 import { TextAction } from "@/components/ui/TextAction";
@@ -15,7 +15,7 @@ import { TextAction } from "@/components/ui/TextAction";
 export function CsvActions({ onImport }: { onImport(): void }) {
 	const library = useLibrary();
 	const hasKeys = useHasKeys();
-	const openFile = useCsvJob((job) => job.file);
+	const openFile = useCsvFile(({ file }) => file);
 	const { run, error } = useAction();
 
 	async function exportList() {

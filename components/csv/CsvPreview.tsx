@@ -1,47 +1,52 @@
-import { router } from "expo-router";
-import { previewImport } from "@/core/csv/import";
-import { passesLimit } from "@/core/csv/plan";
-import { describeLimit } from "@/core/csv/wording";
+import { useMemo, useState } from "react";
+import { linesOf } from "@/core/csv/plan";
+import { warningsAbout } from "@/core/csv/wording";
 import { messageOf } from "@/core/failure";
-import { counted } from "@/core/text";
-import { useLibrary, useLibraryQuery } from "@/hooks/useLibrary";
-import { usePlan } from "@/hooks/usePlan";
-import { type CsvFile, runCsvJob } from "@/stores/csv-import";
-import { CsvChanges } from "./CsvChanges";
+import { useCsvPlan } from "@/hooks/useCsvPlan";
+import { type CsvFile, toggleCsvChoice } from "@/stores/csv-import";
+import { ChangeList } from "@/components/changes/ChangeList";
 import { Notice } from "@/components/ui/Notice";
-import { SkippedRows } from "./SkippedRows";
-import { TextAction } from "@/components/ui/TextAction";
+import { Screen } from "@/components/ui/Screen";
 import { Words } from "@/components/ui/Words";
+import { CsvLayout } from "./CsvLayout";
+import { FirstRows } from "./FirstRows";
+import { ImportBar } from "./ImportBar";
+import { type LayoutPart, LayoutSheet } from "./LayoutSheet";
 
-export function CsvPreview({ file: { id, list } }: { file: CsvFile }) {
-	const library = useLibrary();
-	const { keyLimit } = usePlan();
-	const { data: plan, error } = useLibraryQuery(["csv-preview", id], () => previewImport(library, list));
-	if (!plan) return <Notice message={error ? messageOf(error) : "Reading the file…"} />;
+interface Props {
+	file: CsvFile;
+	/** Why the last try imported nothing. */
+	message?: string;
+	onBack(): void;
+}
 
-	const needsPlan = passesLimit(plan, keyLimit);
-	const backupNote = plan.updated.length > 0 ? "An automatic backup is made first." : undefined;
+export function CsvPreview({ file, message, onBack }: Props) {
+	const { plan, error } = useCsvPlan(file);
+	const lines = useMemo(() => (plan ? linesOf(plan) : []), [plan]);
+	const [part, setPart] = useState<LayoutPart>();
+	const notice = error ? messageOf(error) : message;
+
 	return (
-		<>
-			<CsvChanges keys={plan.added} verb="add" />
-			<CsvChanges keys={plan.updated} verb="update" />
-			{plan.unchanged > 0 && <Words size="title">{`${counted(plan.unchanged, "key")} unchanged`}</Words>}
-			{list.remarks.length > 0 && (
-				<Words size="small" muted>
-					{list.remarks.join(" ")}
-				</Words>
-			)}
-			<SkippedRows rows={plan.skipped} />
-			{plan.added.length + plan.updated.length === 0 ? (
-				<Words>This file has nothing to add or update.</Words>
-			) : (
-				<TextAction
-					note={needsPlan ? describeLimit(plan, keyLimit) : backupNote}
-					onPress={() => (needsPlan ? router.push("/plans?need=keyLimit") : runCsvJob(library, keyLimit))}
-				>
-					Import
-				</TextAction>
-			)}
-		</>
+		<Screen
+			title="Import CSV"
+			onBack={onBack}
+			bare
+			pinned={notice && <Notice message={notice} />}
+			footer={plan && <ImportBar file={file} plan={plan} />}
+			sheet={part !== undefined && <LayoutSheet list={file.list} part={part} onClose={() => setPart(undefined)} />}
+		>
+			<ChangeList changes={lines} chosen={file.chosen} onToggle={toggleCsvChoice}>
+				<CsvLayout file={file} onChoose={setPart} />
+				{warningsAbout(file.list).map((warning) => (
+					<Words key={warning}>{warning}</Words>
+				))}
+				<FirstRows list={file.list} />
+				{lines.length > 0 && (
+					<Words size="title" role="heading">
+						Every change
+					</Words>
+				)}
+			</ChangeList>
+		</Screen>
 	);
 }

@@ -1,4 +1,5 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
+import { logError } from "@/core/error-log";
 import { isStorageFull } from "@/core/failure";
 import { momentOf } from "@/core/text";
 import { type Audit, type AuditedKey, describeScope, describeTotals } from "./audit";
@@ -7,8 +8,8 @@ import { LAYOUT, notesOf, PAPER, paginate, PICTURE_EDGE } from "./pages";
 interface ReportOptions {
 	/** The photo as a JPEG of at most `edge` pixels. */
 	shrink(photoPath: string, edge: number): Promise<Uint8Array>;
-	/** Called before each page; throwing from it stops the work. */
-	onProgress?(fraction: number): void;
+	/** Awaited before each page; throwing from it stops the work. */
+	onProgress?(fraction: number): void | Promise<void>;
 }
 
 const { columns, picture, fontSize, lineHeight, padding } = LAYOUT;
@@ -50,6 +51,7 @@ export async function writeReport(audit: Audit, { shrink, onProgress }: ReportOp
 			return `<img alt="" src="data:image/jpeg;base64,${toBase64(await shrink(photoPath, PICTURE_EDGE))}">`;
 		} catch (error) {
 			if (isStorageFull(error)) throw error;
+			logError("shrink a photo for a report", error);
 			return "<p>Photo not readable</p>";
 		}
 	}
@@ -64,7 +66,7 @@ export async function writeReport(audit: Audit, { shrink, onProgress }: ReportOp
 			`<section><h1>Key audit <span>Page ${index + 1} of ${pages.length}</span></h1><p>${escaped(summary)}</p>`,
 			`<table><thead><tr>${HEADINGS}</tr></thead><tbody>`,
 		);
-		onProgress?.(index / pages.length);
+		await onProgress?.(index / pages.length);
 		// A page's pictures are made side by side, since decoding and encoding happen on other threads.
 		const pictures = await Promise.all(keys.map(pictureOf));
 		for (const [row, key] of keys.entries()) {

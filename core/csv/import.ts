@@ -9,7 +9,7 @@ import { createTagResolver } from "@/core/library/tags";
 import { addTags, eraseUnusedTags, putKeys } from "@/core/library/write-rows";
 import { csvFailure } from "./failure";
 import { readListedKeys } from "./listed-keys";
-import { type CsvPlan, passesLimit, planCsvImport } from "./plan";
+import { type CsvPlan, matchRows, passesLimit, planCsvImport } from "./plan";
 import type { KeyList } from "./read";
 import { describeLimit } from "./wording";
 
@@ -17,19 +17,18 @@ interface ImportOptions {
 	/** For the history. */
 	fileName: string;
 	keyLimit?: number;
+	/** The ids of the choices that were made among the plan's lines. */
+	chosen?: ReadonlySet<string>;
 	/** Follows the automatic backup. */
 	progress?: Progress;
 }
 
-export const previewImport = async (library: Library, list: KeyList) =>
-	planCsvImport(list, await library.read(readListedKeys));
-
 /** Imports the whole list or none of it, against the library as it is now, and returns what was done. */
 export async function importKeyList(library: Library, list: KeyList, options: ImportOptions): Promise<CsvPlan> {
-	const { fileName, keyLimit = Infinity, progress } = options;
+	const { fileName, keyLimit = Infinity, chosen, progress } = options;
 	const attempt = (mayWrite: (plan: CsvPlan) => boolean) =>
 		library.write(async (sql) => {
-			const plan = planCsvImport(list, await readListedKeys(sql));
+			const plan = planCsvImport(matchRows(list, await readListedKeys(sql)), chosen);
 			if (passesLimit(plan, keyLimit)) throw csvFailure("key-limit", describeLimit(plan, keyLimit));
 			if (mayWrite(plan)) await writePlan(sql, library, plan);
 			return plan;

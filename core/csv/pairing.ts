@@ -1,7 +1,8 @@
 import type { KeyFields } from "@/core/library/fields";
 import { caseless } from "@/core/text";
+import { tidyText } from "./cells";
+import { groupBy } from "./group-by";
 import type { KeyRow } from "./rows";
-import { tidyText } from "./table";
 
 /** Each field as text that is equal when the field says the same. */
 export const comparable = {
@@ -9,6 +10,8 @@ export const comparable = {
 	quantity: ({ quantity }: KeyFields) => String(quantity),
 	tags: ({ tags }: KeyFields) =>
 		tags
+			// Older exports did not quote a name that holds a comma.
+			.flatMap((name) => name.split(","))
 			.map((name) => caseless(tidyText(name)))
 			.sort()
 			.join("\0"),
@@ -33,7 +36,7 @@ const LIKENESSES: Trait[][] = [
  * Pairs rows with keys of the same label and code, one to one. Where several share both, each row takes the key that
  * is most like it, so that the order of a file never moves one key's notes to another.
  */
-export function pairRows<Key extends KeyFields>(rows: KeyRow[], keys: Key[]): Map<KeyRow, Key> {
+export function pairExactly<Key extends KeyFields>(rows: KeyRow[], keys: Key[]): Map<KeyRow, Key> {
 	const nameOf = (fields: KeyFields) => comparable.spelling(fields).toLowerCase().replace(/\s+/g, " ");
 	const keysByName = groupBy(keys, nameOf);
 	const pairs = new Map<KeyRow, Key>();
@@ -61,15 +64,4 @@ function pairNamesakes<Key extends KeyFields>(rows: KeyRow[], free: Set<Key>, pa
 			free.delete(key);
 		}
 	}
-}
-
-function groupBy<Item>(items: Item[], nameOf: (item: Item) => string): Map<string, Item[]> {
-	const groups = new Map<string, Item[]>();
-	for (const item of items) {
-		const name = nameOf(item);
-		const group = groups.get(name);
-		if (group) group.push(item);
-		else groups.set(name, [item]);
-	}
-	return groups;
 }

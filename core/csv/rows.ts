@@ -1,100 +1,161 @@
 import { keyFieldsRule, type KeyFields } from "@/core/library/fields";
 import { counted } from "@/core/text";
-import { isAmbiguousNumber, numberIn, splitTags, unescapeFormula } from "./cells";
-import type { FieldName } from "./columns";
-import { SEPARATORS, type Table, type TableRow } from "./table";
+import { createAsideFinder, TITLE } from "./asides";
+import { isAmbiguousNumber, numberIn, splitTags, textOf } from "./cells";
+import type { ColumnUse } from "./columns";
+import { isPlainlyHeadings, usualWidthOf } from "./heading-row";
+import { meaningsOf, ownFieldOf } from "./headings";
+import { HEADINGS_WITHIN, SEPARATORS, type TableRow } from "./table";
+
+export interface Column {
+	/** Empty where there is none. */
+	heading: string;
+	/** Its first value. */
+	sample: string;
+	use: ColumnUse;
+}
 
 export interface KeyRow {
-	line: number;
-	/** The row as a new key. */
+	row: number;
+	/** The row as a new key. Without a label of its own, it has its code for one. */
 	fields: KeyFields;
-	/** Which cells were filled: the others change nothing in a key that is already there. */
-	given: Record<"quantity" | "tags" | "notes", boolean>;
-	/** The cells of other columns, which `fields.notes` ends with. */
-	extras: { heading: string; note: string }[];
+	/** Which cells were filled: the others change nothing in a saved key. `tags` and `notes` are the app's own columns. */
+	given: Record<"label" | "quantity" | "tags" | "notes", boolean>;
+	/** The cells of other columns that `fields.notes` holds. */
+	extras: { heading: string; value: string }[];
+	/** Why the row is not added, though it may update a key. */
+	doubt?: string;
 }
 
 export interface SkippedRow {
-	line: number;
+	row: number;
+	/** Its label, or else its first cell. */
+	name: string;
 	reason: string;
 }
 
-const QUOTED_LENGTH = 30;
-const TOTAL = /^((grand |sub-?)?totals?|sum)( keys)?:?$/i;
+export const NO_LABEL = "No label.";
 
-const quoted = (text: string) => `"${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}"`;
+const QUOTED_LENGTH = 30;
+
+export const shortened = (text: string) => (text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text);
+
+export const noteOf = ({ heading, value }: KeyRow["extras"][number]) => (heading ? `${heading}: ${value}` : value);
+
+/** The column whose cells are notes as they stand, with no heading put before them. */
+function plainNotesPlace(columns: Column[]): number {
+	const ranks = columns.map(
+		({ heading, use }) =>
+			(use === "notes" && meaningsOf(heading).find(({ field }) => field === "notes")?.rank) ?? false,
+	);
+	const best = Math.min(...ranks.map((rank) => (rank === false ? Infinity : rank)));
+	return best < 10 ? ranks.indexOf(best) : -1;
+}
 
 /** Every row becomes a key, or is skipped with its reason. None is cut or mended. */
-export function readKeyRows({ headings, columns, rows }: Table) {
-	const titles = headings.cells.map((cell) => cell.trim());
-	const fieldPlaces = new Set(Object.values(columns.places));
+export function readKeyRows(rows: TableRow[], columns: Column[], headings?: TableRow) {
+	const placesOf = (use: ColumnUse) => columns.flatMap((column, place) => (column.use === use ? place : []));
+	const ownPlaceOf = (use: ColumnUse) =>
+		placesOf(use).find((place) => ownFieldOf(columns[place].heading) === use) ?? -1;
+	const [labelPlaces, tagPlaces] = [placesOf("label"), placesOf("tags")];
+	const [[codePlace = -1], [quantityPlace = -1]] = [placesOf("code"), placesOf("quantity")];
+	const [ownTags, ownNotes, plainNotes] = [ownPlaceOf("tags"), ownPlaceOf("notes"), plainNotesPlace(columns)];
+	const notePlaces = placesOf("notes").sort((a, b) => Number(b === plainNotes) - Number(a === plainNotes) || a - b);
+
+	const titles = headings?.cells.map((cell) => cell.trim().toLowerCase());
 	// Some programs end every row but the headings with a separator.
 	const narrowest = rows.reduce((width, row) => Math.min(width, row.cells.length), Infinity);
-	const widest = Math.max(titles.length, narrowest);
+	const widest = Math.max(headings?.cells.length ?? columns.length, narrowest);
+	const usualWidth = usualWidthOf(rows.slice(0, HEADINGS_WITHIN.rows));
+	const title = !headings && usualWidth > 1 && usualWidthOf(rows.slice(0, 1)) === 1 ? rows[0] : undefined;
+	const findAside = createAsideFinder(
+		{ label: labelPlaces.length > 0 ? labelPlaces : [codePlace], code: codePlace, quantity: quantityPlace },
+		usualWidth,
+	);
 
-	const cellOf = ({ cells }: TableRow, field: FieldName) =>
-		unescapeFormula(cells[columns.places[field] ?? -1]?.trim() ?? "");
+	const labelOf = (cells: string[]) =>
+		labelPlaces.length === 1
+			? textOf(cells[labelPlaces[0]])
+			: labelPlaces
+					.map((place) => textOf(cells[place]))
+					.filter(Boolean)
+					.join(" ");
 
-	function isTotalsRow(row: TableRow): boolean {
-		const [first, ...others] = row.cells.map((cell) => cell.trim()).filter(Boolean);
-		if (!TOTAL.test(first) || !others.every((cell) => /^[\d\s.,]+$/.test(cell))) return false;
-		const sum = rows.slice(0, -1).reduce((total, above) => total + (numberIn(cellOf(above, "quantity")) || 0), 0);
-		const quantity = cellOf(row, "quantity");
-		return !quantity || numberIn(quantity) === sum;
-	}
-
-	function faultInShape(row: TableRow): string | undefined {
+	let otherHeadings: TableRow | undefined;
+	function faultInShape(row: TableRow, followsGap: boolean): string | undefined {
 		const { cells } = row;
-		if (cells.length > widest || cells.some((cell, place) => place >= titles.length && cell.trim())) {
-			return `${counted(cells.length, "cell")} under ${counted(titles.length, "heading")}. Put quotes around text that holds the separator.`;
+		if (titles?.every((title, place) => title === (cells[place] ?? "").trim().toLowerCase()) && titles.length > 1) {
+			otherHeadings = undefined;
+			return "It repeats the headings.";
 		}
-		if (cells.length === 1 && titles.length > 1 && SEPARATORS.some((mark) => cells[0].includes(mark))) {
+		if (followsGap && isPlainlyHeadings(row)) {
+			otherHeadings = row;
+			return "It holds the headings of another list.";
+		}
+		if (otherHeadings) return `It belongs to another list, whose headings are in row ${otherHeadings.number}.`;
+		if (cells.length > widest || (cells.length > columns.length && cells.slice(columns.length).join("").trim())) {
+			return `${counted(cells.length, "cell")} under ${counted(columns.length, "heading")}. Put quotes around text that holds the separator.`;
+		}
+		if (cells.length === 1 && columns.length > 1 && SEPARATORS.some((mark) => cells[0].includes(mark))) {
 			return "Its cells are not separated as the headings are.";
 		}
-		if (titles.every((title, place) => title === cells[place]?.trim())) return "It repeats the headings.";
-		if (row === rows[rows.length - 1] && isTotalsRow(row)) return "It looks like a row of totals.";
 		if (cells.some((cell) => cell.includes("\uFFFD"))) return "Some of its characters are unreadable.";
 	}
 
-	function extrasOf({ cells }: TableRow): KeyRow["extras"] {
-		return cells.flatMap((cell, place) => {
-			const value = fieldPlaces.has(place) ? "" : unescapeFormula(cell.trim());
-			const heading = titles[place];
-			return value ? { heading, note: heading ? `${heading}: ${value}` : value } : [];
-		});
-	}
-
 	function keyOf(row: TableRow): KeyRow | string {
-		const label = cellOf(row, "label");
-		if (!label) return "No label.";
-		const quantity = cellOf(row, "quantity");
-		const tags = splitTags(cellOf(row, "tags"));
-		const notes = cellOf(row, "notes");
-		const extras = extrasOf(row);
+		const { cells } = row;
+		const aside = findAside(row) ?? (row === title ? TITLE : undefined);
+		const label = labelOf(cells);
+		const code = textOf(cells[codePlace]);
+		if (!label && !code) return aside ?? NO_LABEL;
+		const quantity = textOf(cells[quantityPlace]);
+		const extras: KeyRow["extras"] = [];
+		const notes: string[] = [];
+		for (const place of notePlaces) {
+			const extra = { heading: columns[place].heading, value: textOf(cells[place]) };
+			if (!extra.value) continue;
+			notes.push(place === plainNotes ? extra.value : noteOf(extra));
+			if (place !== ownNotes) extras.push(extra);
+		}
 		const checked = keyFieldsRule.safeParse({
-			label,
-			code: cellOf(row, "code"),
+			label: label || code,
+			code,
 			quantity: quantity ? numberIn(quantity) : 1,
-			tags,
-			notes: [notes, ...extras.map((extra) => extra.note)].join("\n"),
+			tags: tagPlaces.flatMap((place) => splitTags(textOf(cells[place]))),
+			notes: notes.join("\n"),
 		});
 		if (checked.success) {
-			const given = { quantity: quantity !== "", tags: tags.length > 0, notes: notes !== "" };
-			return { line: row.line, fields: checked.data, given, extras };
+			const given = {
+				label: label !== "",
+				quantity: quantity !== "",
+				tags: checked.data.tags.length > 0 && textOf(cells[ownTags]) !== "",
+				notes: notes.length > extras.length,
+			};
+			const doubt = aside ?? (!label && labelPlaces.length > 0 ? NO_LABEL : undefined);
+			return { row: row.number, fields: checked.data, given, extras, doubt };
 		}
+		if (aside) return aside;
 		const [{ path, message }] = checked.error.issues;
 		if (path[0] !== "quantity") return message;
 		return isAmbiguousNumber(quantity)
-			? `Quantity ${quoted(quantity)} can be read in two ways. Write it without a point or comma.`
-			: `${message} It is ${quoted(quantity)}.`;
+			? `Quantity "${shortened(quantity)}" can be read in two ways. Write it without a point or comma.`
+			: `${message} It is "${shortened(quantity)}".`;
 	}
 
 	const keys: KeyRow[] = [];
 	const skipped: SkippedRow[] = [];
-	for (const row of rows) {
-		const result = faultInShape(row) ?? keyOf(row);
-		if (typeof result === "string") skipped.push({ line: row.line, reason: result });
-		else keys.push(result);
+	for (const [at, row] of rows.entries()) {
+		const above = rows[at - 1];
+		const followsGap =
+			at > 0 &&
+			(row.number > above.number + 1 ||
+				(columns.length > 1 && above.cells.length > 0 && !above.cells.slice(1).join("")));
+		const result = faultInShape(row, followsGap) ?? keyOf(row);
+		if (typeof result !== "string") keys.push(result);
+		else {
+			const name = labelOf(row.cells) || textOf(row.cells.find((cell) => cell.trim()));
+			skipped.push({ row: row.number, name, reason: result });
+		}
 	}
 	return { keys, skipped };
 }

@@ -1,84 +1,81 @@
 import Papa from "papaparse";
-import { type Columns, columnsOf } from "./columns";
+import { tidyText } from "./cells";
 import { csvFailure } from "./failure";
+import { findHeadingRow, findUnknownHeadings } from "./heading-row";
 
 export const SEPARATORS = [",", ";", "\t", "|"];
-const HEADINGS_WITHIN = { rows: 50, characters: 100_000 };
+export const HEADINGS_WITHIN = { rows: 50, characters: 100_000 };
 
 export interface TableRow {
-	/** Where the row starts in the file, from 1. */
-	line: number;
+	/** As a spreadsheet shows it: from 1, with empty rows counted, and a cell of several lines in one row. */
+	number: number;
 	cells: string[];
 }
 
 export interface Table {
-	headings: TableRow;
-	columns: Columns;
-	/** Those under the headings that are not empty. */
+	/** Those that are not empty. */
 	rows: TableRow[];
+	/** The number of the row that seems to hold the headings, or 0. */
+	headingRow: number;
 }
 
 export function readTable(source: string): Table {
-	const text = tidyText(source);
-	if (!text.trim()) throw csvFailure("empty-file", "The file is empty.");
+	const whole = tidyText(source);
+	const [declaration = "", declared] = /^"?sep=([^"\n]).*\n?/i.exec(whole) ?? [];
+	const text = whole.slice(declaration.length);
+	if (/^\s*(\{\s*"|\[\s*[{["]|<[?!a-z][^>]*>\s*<)/i.test(text.slice(0, 1000))) {
+		throw csvFailure("not-a-table", "This is JSON, XML or a web page, not a CSV file. Save the list as CSV UTF-8.");
+	}
 
-	const best = findHeadings(text.slice(0, HEADINGS_WITHIN.characters));
-	const { rows, badQuote } = splitRows(text, best?.separator ?? ",", best ? Infinity : HEADINGS_WITHIN.rows);
-	if (badQuote && (best || badQuote.unclosed)) {
+	const { separator, headingRow } = findLayout(text.slice(0, HEADINGS_WITHIN.characters), declared);
+	const { rows, badQuote } = splitRows(text, separator, Infinity);
+	if (badQuote) {
 		// Past a stray quote there is no telling where one row ends and the next begins.
 		const fault = badQuote.unclosed
 			? "a quote that is never closed"
 			: "a quote that does not close where its cell ends";
-		throw csvFailure("bad-quote", `Line ${badQuote.line} has ${fault}. Close or remove it, then import again.`);
+		throw csvFailure("bad-quote", `Row ${badQuote.row} has ${fault}. Close or remove it, then import again.`);
 	}
-	if (!best) {
-		throw csvFailure(
-			"no-headings",
-			"No heading row was found. A key list needs one that names its columns, such as: label, code, quantity, tags, notes.",
-		);
-	}
-	const { headings, columns } = best;
-	return { headings, columns, rows: rows.filter((row) => row.line > headings.line) };
+	if (rows.length === 0) throw csvFailure("empty-file", "The file is empty.");
+	return { rows, headingRow };
 }
 
-/** Finds the separator and the heading row together: the right pair is the one that names the most fields. */
-function findHeadings(head: string) {
-	const declared = /^"?sep=([^"\n])/i.exec(head)?.[1];
-	const candidates = (declared ? [declared, ...SEPARATORS] : SEPARATORS).flatMap((separator) =>
-		splitRows(head, separator, HEADINGS_WITHIN.rows).rows.flatMap((headings) => {
-			const columns = columnsOf(headings.cells);
-			return columns ? { headings, columns, separator, titles: headings.cells.filter((cell) => cell.trim()) } : [];
-		}),
+/** The right separator is the one that gives the best headings, or failing that, parts the most rows. */
+function findLayout(head: string, declared?: string) {
+	const layouts = (declared ? [declared, ...SEPARATORS] : SEPARATORS).map((separator) => {
+		const { rows } = splitRows(head, separator, HEADINGS_WITHIN.rows);
+		const parted = rows.filter(({ cells }) => cells.length > 1).length;
+		return { separator, rows, parted, found: findHeadingRow(rows) };
+	});
+	// Commas are common in text, so they lose a tie.
+	const [best] = layouts.sort(
+		(a, b) =>
+			(b.found?.score ?? 0) - (a.found?.score ?? 0) ||
+			(a.found
+				? 0
+				: b.parted - a.parted ||
+					Number(a.parted > 0 && a.separator === ",") - Number(b.parted > 0 && b.separator === ",")),
 	);
-	const most = Math.max(...candidates.map(({ columns }) => columns.fieldCount));
-	const [best, ...rivals] = candidates.filter(({ columns }) => columns.fieldCount === most);
-	// A lone word is a key that happens to be called Stamp, and the same headings again are a second page.
-	const rival = rivals.find(({ titles }) => titles.length > 1 && titles.join() !== best.titles.join());
-	if (rival && rival.headings.line > best.headings.line) {
-		const lines = `Lines ${best.headings.line} and ${rival.headings.line}`;
-		throw csvFailure("two-headings", `${lines} both look like headings. Keep one list with one heading row.`);
-	}
-	return best as typeof best | undefined;
+	return { separator: best.separator, headingRow: (best.found?.row ?? findUnknownHeadings(best.rows))?.number ?? 0 };
 }
 
-/** One kind of line end, and one way of writing each accent. */
-export const tidyText = (text: string) => text.replace(/\r\n?/g, "\n").normalize("NFC");
+// A list copied from a chat or a README brings its code fence along, or the line under its headings.
+const DECORATION = /^```\w*$|^[\s:]*[-=_]{3}[-=_:+\s]*$/;
 
 function splitRows(text: string, separator: string, limit: number) {
 	const rows: TableRow[] = [];
-	let badQuote: { line: number; unclosed: boolean } | undefined;
-	let line = 1;
+	let badQuote: { row: number; unclosed: boolean } | undefined;
+	let number = 0;
 	Papa.parse<string[]>(withoutSpacesBeforeQuotes(text, separator), {
 		delimiter: separator,
 		newline: "\n",
 		// The fast mode splits the whole text first.
 		fastMode: false,
 		step({ data: cells, errors }, parser) {
-			if (errors.length > 0) badQuote = { line, unclosed: errors[0].code === "MissingQuotes" };
+			number++;
+			if (errors.length > 0) badQuote = { row: number, unclosed: errors[0].code === "MissingQuotes" };
 			const content = cells.join("");
-			// A list copied from a chat or a README brings its code fence along.
-			if (content.trim() && !(cells.length === 1 && /^```\w*$/.test(content))) rows.push({ line, cells });
-			line += content.includes("\n") ? content.split("\n").length : 1;
+			if (content.trim() && !DECORATION.test(content)) rows.push({ number, cells });
 			if (badQuote || rows.length >= limit) parser.abort();
 		},
 	});

@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import type { KeyFields } from "@/core/library/fields";
 import { escapeFormula, joinTags } from "./cells";
-import { FIELD_NAMES } from "./columns";
+import { FIELD_NAMES } from "./headings";
 
 export const CSV_TYPE = "text/csv";
 
@@ -11,6 +11,9 @@ export function writeKeyList(keys: KeyFields[]): Uint8Array {
 		[label, code ?? "", String(quantity), joinTags(tags), notes ?? ""].map(escapeFormula),
 	);
 	// Quoted for the spreadsheets that also split on semicolons and tabs.
-	const table = Papa.unparse([FIELD_NAMES, ...rows], { newline: "\r\n", quotes: (cell: string) => /[;\t]/.test(cell) });
+	const table = Papa.unparse([[...FIELD_NAMES], ...rows], {
+		newline: "\r\n",
+		quotes: (cell: string) => /[;\t]/.test(cell),
+	});
 	return new TextEncoder().encode(`\uFEFF${table}\r\n`);
 }

@@ -1,6 +1,6 @@
 import JSZip from "jszip";
 import { automaticBackupPath, listAutomaticBackups } from "@/core/backup/automatic";
-import { previewImport } from "@/core/csv/import";
+import { matchRows, planCsvImport } from "@/core/csv/plan";
 import { writeKeyList } from "@/core/csv/write";
 import { messageOf } from "@/core/failure";
 import { deleteKey } from "@/core/library/edit-keys";
@@ -21,7 +21,7 @@ test("a row with a key's label and code updates it, and keeps its photos", async
 	await addKey(library, { ...SHED, photos: [await stagePhoto(library, Uint8Array.of(1))] });
 	const [before] = (await library.read(readContents)).keys;
 
-	await importInto(library, "label,code,quantity,tags\nshed, a1 ,5,yard\nShed,A2,,");
+	await importInto(library, "label,code,quantity,tags\nShed, A1 ,5,yard\nShed,A2,,");
 
 	const { keys, tags } = await library.read(readContents);
 	const after = keys.find(({ id }) => id === before.id);
@@ -52,8 +52,19 @@ test("another column replaces its own line of the notes, and no other", async ()
 test("a row that would overfill a key's notes is skipped", async () => {
 	const library = await libraryWith({ ...SHED, notes: "x".repeat(500) });
 	const { skipped, updated } = await importInto(library, "label,code,qty,Hook\nShed,A1,9,7");
-	expect(skipped).toEqual([{ line: 2, reason: expect.stringContaining("up to 500") }]);
+	expect(skipped).toEqual([{ row: 2, name: "Shed", reason: expect.stringContaining("up to 500") }]);
 	expect(updated).toEqual([]);
+});
+
+test("a corrected export renames the key, which keeps its photo", async () => {
+	const library = await libraryWith();
+	await addKey(library, { ...SHED, label: "Shde", code: "007", photos: [await stagePhoto(library, Uint8Array.of(1))] });
+	const [before] = (await library.read(readContents)).keys;
+	const exported = Buffer.from(writeKeyList(await keysOf(library))).toString();
+	await importInto(library, exported.replace("Shde,007", "Shed,7"));
+	expect((await library.read(readContents)).keys).toMatchObject([
+		{ id: before.id, label: "Shed", code: "007", photos: before.photos },
+	]);
 });
 
 test("equal rows are never merged, and pair with keys one to one", async () => {
@@ -89,7 +100,7 @@ test("the preview changes nothing and foretells the import", async () => {
 	const library = await libraryWith(SHED);
 	const before = await keysOf(library);
 	const file = "label,code,qty\nShed,A1,3\nGate,,\n,,1";
-	const preview = await previewImport(library, listOf(file));
+	const preview = planCsvImport(matchRows(listOf(file), before));
 	expect(await keysOf(library)).toEqual(before);
 	expect(await importInto(library, file)).toEqual(preview);
 });

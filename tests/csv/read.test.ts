@@ -1,12 +1,21 @@
 import { createMultibyteEncoder } from "@exodus/bytes/multi-byte.js";
 import { createSinglebyteEncoder } from "@exodus/bytes/single-byte.js";
 import JSZip from "jszip";
-import { readKeyList } from "@/core/csv/read";
-import { EXPECTED, key, keysIn, listOf, sample } from "./support";
+import { readCsvBytes } from "@/core/csv/read";
+import { remarksOn } from "@/core/csv/wording";
+import { briefly, EXPECTED, key, keysIn, listOf, planOf, sample } from "./support";
 
 test.each(Object.keys(EXPECTED))("%s gives its expected keys", (name) => {
 	expect(keysIn(sample(name))).toEqual(EXPECTED[name].keys);
-	expect(listOf(sample(name)).skipped).toHaveLength(EXPECTED[name].skipped);
+	expect(planOf(sample(name)).skipped).toHaveLength(EXPECTED[name].skipped);
+});
+
+describe.each(["key-logs", "workplaces"])("%s", (folder) => {
+	const expected = JSON.parse(sample(`${folder}/expected.json`).toString());
+
+	test.each(Object.keys(expected))("%s gives its labels, codes and counts, with no choice made", (name) => {
+		expect(briefly(sample(`${folder}/${name}`))).toEqual(expected[name]);
+	});
 });
 
 describe("other ways of saving one list", () => {
@@ -44,7 +53,7 @@ describe("other ways of saving one list", () => {
 		}),
 	)("%s", (_, file) => {
 		expect(keysIn(file)).toEqual(keys);
-		expect(listOf(file).skipped).toEqual([]);
+		expect(planOf(file).skipped).toEqual([]);
 	});
 });
 
@@ -64,12 +73,17 @@ describe("encodings", () => {
 		const encoder = encoding.startsWith("windows") ? createSinglebyteEncoder : createMultibyteEncoder;
 		const list = listOf(encoder(encoding)(`label;code\r\n${label};A1\r\n`));
 		expect(list.keys[0].fields.label).toBe(label);
-		expect(list.remarks).toEqual([expect.stringMatching(/^The text is read as .+ save the file as CSV UTF-8/)]);
+		expect(remarksOn(list)[0]).toMatch(/^The text is read as /);
 	});
+
+	test.each(["Porte d'entrée", "Local à vélos", "Unità 1", "Caffè", "Dør", "Straße", "Baño 1º", "Portão", "l’école"])(
+		"%s alone keeps its accents in Windows-1252",
+		(label) => expect(keysIn(createSinglebyteEncoder("windows-1252")(`label\r\n${label}\r\n`))[0].label).toBe(label),
+	);
 
 	test("a row with broken bytes is skipped", () => {
 		const list = listOf(Buffer.concat([Buffer.from("\uFEFFlabel\nShed\nT"), Buffer.of(0xfc), Buffer.from("r\n")]));
-		expect(list.skipped).toEqual([{ line: 3, reason: "Some of its characters are unreadable." }]);
+		expect(list.skipped).toEqual([{ row: 3, name: "T\uFFFDr", reason: "Some of its characters are unreadable." }]);
 	});
 });
 
@@ -81,18 +95,43 @@ describe("columns", () => {
 	});
 
 	test("the remarks say how the file was understood", () => {
-		expect(listOf(sample("key-log.csv")).remarks).toEqual([
-			"The headings are on line 4; what stands above them is left out.",
-			'"Description" is read as the label.',
-			'"Key No" is read as the code.',
-			'"Qty" is read as the quantity.',
-			"Added to the notes: Hook.",
+		expect(remarksOn(listOf(sample("key-log.csv")))).toEqual([
+			"The headings are in row 4; what stands above them is left out.",
+			"Columns: Key No → code, Description → label, Qty → quantity, Hook → notes.",
 		]);
-		expect(listOf(sample("clean.csv")).remarks).toEqual([]);
+		expect(remarksOn(listOf("label,code\nShed,A1"))).toEqual([
+			"No column is the quantity, so every new key's count will be 1.",
+		]);
+		expect(remarksOn(listOf(sample("clean.csv")))).toEqual([]);
 	});
 
 	test("keys that are named like headings stay keys", () => {
 		expect(keysIn("label\nStamp\nName\n")).toEqual([key("Stamp"), key("Name")]);
+	});
+
+	test("commas part tags as semicolons do", () => {
+		expect(keysIn(sample("key-logs/comma-tags.csv"))[1].tags).toEqual(["house", "spare", "ground floor", "tenant"]);
+	});
+
+	test("the user's word overrules the guess at columns and headings", () => {
+		const file = "Unit,Door,Hook,Qty\n1A,Front,7,3";
+		expect(keysIn(file, { uses: ["tags", "label", "code", "ignore"] })).toEqual([
+			key("Front", { code: "7", tags: ["1A"] }),
+		]);
+		expect(briefly("Door,Key\nGate,G1", { headingRow: 0, uses: ["label", "code"] })).toEqual([
+			["Door", "Key", 1],
+			["Gate", "G1", 1],
+		]);
+	});
+
+	test("a second list with other headings is not read under the first one's", () => {
+		const file = "Door,Key,Qty\nFront,A1,2\nBack,A2,1\n\nKey no,Room,Floor\nB1,Hall,3\n";
+		expect(briefly(file)).toEqual([
+			["Front", "A1", 2],
+			["Back", "A2", 1],
+		]);
+		expect(planOf(file).skipped.at(-1)).toEqual({ row: 6, name: "B1", reason: expect.stringContaining("row 5") });
+		expect(briefly(file, { headingRow: 5 })).toEqual([["Hall", "B1", 1]]);
 	});
 
 	test("a tag is listed once, and may hold a quoted semicolon", () => {
@@ -106,6 +145,9 @@ test.each([
 	["002", 2],
 	["1.2E+01", 12],
 	["１２", 12],
+	["2 keys", 2],
+	["3 Stück", 3],
+	["x4", 4],
 	["0", 0],
 	["999", 999],
 	["", 1],
@@ -130,10 +172,10 @@ describe("skipped rows", () => {
 		["Shed;A1;1;;", /not separated as the headings are/],
 		["label,code,quantity,tags,notes", /repeats the headings/],
 		["Total,,3,,", /row of totals/],
-	])("%s is reported with its line", (row, reason) => {
-		const list = listOf(`label,code,quantity,tags,notes\nGate,G1,3,,"two\nlines"\n\n${row}\n`);
-		expect(list.keys.map(({ fields }) => fields.label)).toEqual(["Gate"]);
-		expect(list.skipped).toEqual([{ line: 5, reason: expect.stringMatching(reason) }]);
+	])("%s is reported with its row in the spreadsheet", (row, reason) => {
+		const list = planOf(`label,code,quantity,tags,notes\nGate,G1,3,,"two\nlines"\n\n${row}\n`);
+		expect(list.added.map(({ label }) => label)).toEqual(["Gate"]);
+		expect(list.skipped).toMatchObject([{ row: 4, reason: expect.stringMatching(reason) }]);
 	});
 
 	test("a key that is merely called Total is kept", () => {
@@ -145,12 +187,10 @@ describe("refused files", () => {
 	const zipOf = (name) => new JSZip().file(name, "<x/>").generateAsync({ type: "uint8array" });
 
 	test.each([
-		["an unclosed quote", 'label,code\nGate,G1\n"Shed,A1\nLoft,L1\n', /^Line 3 has a quote that is never closed/],
-		["an unclosed quote in the headings", '"label,code\nGate,G1\n', /^Line 1 has a quote that is never closed/],
-		["a stray quote", 'label,code\n"Big" door,A1\n"Loft",L1\n', /^Line 2 has a quote that does not close/],
-		["no headings", "Shed,A1,2\nGate,G1,1\n", /^No heading row/],
-		["two rows that could be the headings", "Name,Head office\nKey #,Hook\n12,7\n", /^Lines 1 and 2 both look/],
-		["JSON", '{"label": "Shed", "code": "A1"}', /^No heading row/],
+		["an unclosed quote", 'label,code\nGate,G1\n"Shed,A1\nLoft,L1\n', /^Row 3 has a quote that is never closed/],
+		["an unclosed quote in the headings", '"label,code\nGate,G1\n', /^Row 1 has a quote that is never closed/],
+		["a stray quote", 'label,code\n"Big" door,A1\n"Loft",L1\n', /^Row 2 has a quote that does not close/],
+		["JSON", '{"label": "Shed", "code": "A1"}', /^This is JSON/],
 		["nothing", "", /^The file is empty/],
 		["a workbook", zipOf("xl/workbook.xml"), /^This is a spreadsheet/],
 		["an old workbook", Buffer.from("d0cf11e0a1b11ae1".padEnd(1024, "0"), "hex"), /spreadsheet, save it as CSV/],
@@ -165,7 +205,7 @@ describe("refused files", () => {
 
 	test("a file past 20 MB is refused unread", async () => {
 		const read = jest.fn();
-		await expect(readKeyList({ size: 20 * 1024 * 1024 + 1, read })).rejects.toThrow("up to 20 MB");
+		await expect(readCsvBytes({ size: 20 * 1024 * 1024 + 1, read })).rejects.toThrow("up to 20 MB");
 		expect(read).not.toHaveBeenCalled();
 	});
 });

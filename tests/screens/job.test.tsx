@@ -49,6 +49,17 @@ test("the screen stays on while a job works, and may sleep while it waits for an
 	expect(job.useJob.getState()).toEqual({ outcome: { name: "done", result: "yes" } });
 });
 
+test("the screen may sleep under a share sheet that is left open", async () => {
+	const sheet = gate();
+	const ended = createJob().start("writing", async ({ letSleep }) => {
+		letSleep();
+		await sheet.passed;
+	});
+	expect(await isAwake()).toBe(false);
+	sheet.open();
+	await ended;
+});
+
 test("work that ends first leaves the screen on for the rest", async () => {
 	const slow = gate();
 	const measuring = whileAwake(() => slow.passed);
