@@ -1,12 +1,13 @@
 import { fold } from "@/core/text";
 import { numberIn, textOf } from "./cells";
+import { isCode } from "./looks";
 import type { TableRow } from "./table";
 import { type Topic, topicsOf } from "./vocabulary";
 
 // What stands among a list's rows without being a key: totals, the titles of its sections, and the lines at its foot.
 
 const TOTAL =
-	/\b((grand|sub|sous)[ -]?)?tota(l[es]?|les|ux)\b|\b(sum|suma|somme|[a-z]*summe|(ins)?gesamt[a-z]*|(teil)?ergebnis|count|anzahl)\b/;
+	/\b((grand|sub|sous)[ -]?)?tota(l\w{0,2}|ux)\b|^all(?= keys)|^(number|no\.?) of(?= keys)|^nombre de(?= cle)|\b(sum|suma|somme|[a-z]*summe|(ins)?gesamt[a-z]*|(teil)?ergebnis|count|anzahl)\b/;
 const TOTAL_FILLER = /\b(all|overall|grand|general|page|records?|rows?|entries|items?|aller?|todas?|toutes)\b|\d+/g;
 const TOTAL_TOPICS: (Topic | null)[] = ["key", "keys", "number", "nombre", "count", "onHand", "total", "some", "gone"];
 
@@ -19,6 +20,7 @@ const FOOTER = new RegExp(
 		"(signature|unterschrift|firma) (of|de|du|del|des|der)\\b",
 		"(stand|gepruft|erstellt|gedruckt|fait|mis a jour|mise a jour|imprime|verifie|edite|actualizado|impreso|revisado) (am|vom|von|le|a|par|el|por|\\d+)\\b",
 		"ort, datum",
+		"(\\S+ ){1,2}signature\\W*$",
 		"(page|seite|pagina) \\d",
 		"end of (report|list)",
 		"\\d+ (records?|rows?|entries|items)\\b",
@@ -33,13 +35,12 @@ export const TITLE = "It looks like a title.";
 const NOTE = "It looks like a note under the list.";
 
 interface Places {
-	label: number[];
 	code: number;
 	quantity: number;
 }
 
 /** Gives a function to call on each row in turn, which says why the row seems to be no key. */
-export function createAsideFinder({ label, code, quantity }: Places, usualWidth: number) {
+export function createAsideFinder({ code, quantity }: Places, usualWidth: number) {
 	const tally = () => ({ rows: 0, sum: 0, most: 0 });
 	const all = tally();
 	let section = tally();
@@ -68,10 +69,9 @@ export function createAsideFinder({ label, code, quantity }: Places, usualWidth:
 	}
 
 	function reasonOf({ cells, number }: TableRow, count: number): string | undefined {
-		const raw = cells.map((cell) => cell.trim()).filter(Boolean);
-		const isWhole = count >= 0 && textOf(cells[label[0]]) !== "" && /[a-z]/i.test(textOf(cells[code]));
-		if (isWhole && !TOTAL.test(textOf(cells[code]).toLowerCase())) return undefined;
-		const texts = raw.map(fold);
+		const ownCode = textOf(cells[code]);
+		if (/^[a-z]/i.test(ownCode) && isCode(ownCode) && !cells[0].trimEnd().endsWith(":") && /\d/.test(ownCode)) return undefined;
+		const texts = cells.map((cell) => cell.trim()).filter(Boolean).map(fold);
 		if (isTotal(cells, texts, count)) return "It looks like a row of totals.";
 		if (count >= 0) return undefined;
 
@@ -82,9 +82,9 @@ export function createAsideFinder({ label, code, quantity }: Places, usualWidth:
 		if (first.endsWith(":") || (isAlone && (SECTION.test(first) || /^[-=*]{2}/.test(first)))) {
 			return TITLE;
 		}
-		if (isAlone && standsApart && (/[:.!]/.test(first) || first.split(" ").length > 4)) {
-			return NOTE;
-		}
+		const words = first.split(" ").length;
+		const isProse = standsApart ? /[:.!]/.test(first) || words > 4 : (words > 4 && first.endsWith(".")) || /^\S+: /.test(first);
+		if (isAlone && isProse) return NOTE;
 	}
 
 	return (row: TableRow): string | undefined => {

@@ -23,8 +23,11 @@ export const ownFieldOf = (heading: string) =>
 /** From the widest to the narrowest. */
 export const PLACES = ["site", "unit", "place", "room", "door"] as const;
 
+/** A word that is not known may change everything, so such a heading ranks this far behind. */
+export const DOUBT = 10;
+
 /** After even a heading that is only partly understood. */
-const LAST = 19;
+export const LAST = 19;
 
 const means = (field: FieldName, rank: number, needs?: Look): Meaning => ({ field, rank, needs });
 
@@ -32,8 +35,7 @@ export function meaningsOf(heading: string): Meaning[] {
 	const own = ownFieldOf(heading);
 	if (own) return [means(own, 0)];
 	const topics = topicsOf(heading);
-	// A word that is not known may change everything, so such a heading comes after those that are understood.
-	const doubt = topics.includes(null) ? 10 : 0;
+	const doubt = topics.includes(null) ? DOUBT : 0;
 	return meaningsOfTopics(topics).map((meaning) => ({ ...meaning, rank: meaning.rank + doubt }));
 }
 
@@ -45,6 +47,7 @@ function meaningsOfTopics(topics: (Topic | null)[]): Meaning[] {
 	if (has("notes") && !has("name", "description", "nombre")) {
 		return ofKey || has(...PLACES) ? [means("notes", 2), means("label", LAST, "words")] : [means("notes", 1)];
 	}
+	if (has("details")) return [means("notes", 2), means("label", LAST, "names")];
 	if (has("person", "receipt")) return [];
 
 	// "Set no." and "Copy ID" tell copies apart, and count nothing.
@@ -62,7 +65,13 @@ function meaningsOfTopics(topics: (Topic | null)[]): Meaning[] {
 		const which = ofKey || has("number") ? [means("code", 8, "codes"), means("label", LAST, "words")] : [];
 		return [means("quantity", rank, "counts"), ...which];
 	}
-	if (has("other")) return [];
+	if (has("other")) {
+		// "Keys in cabinet" counts, and "Hook/Key no." names.
+		const named = has("number", "code") ? [means("code", LAST, "codes")] : [];
+		return has("keys") ? [means("quantity", 5, "counts")] : ofKey ? named : [];
+	}
+	// "Units" and "Pièces" are places only when they hold no counts.
+	if (has("pieces")) return [means("quantity", 4, "counts"), means("label", 6, "words")];
 
 	if (has("category")) return [means("tags", 2)];
 	if (has("type")) return [means("label", LAST, "names"), means("tags", LAST + 0.5)];
@@ -82,7 +91,7 @@ function meaningsOfTopics(topics: (Topic | null)[]): Meaning[] {
 		const rank = has("room") ? (named ? 4 : 5) : has("unit") ? 6 : 8;
 		return [means("label", rank + (has("code") ? 0.5 : 0))];
 	}
-	if (has("place")) return ofKey ? [means("notes", 3)] : [means("label", 7), means("notes", 3)];
+	if (has("place")) return [ofKey ? means("label", LAST, "names") : means("label", 7), means("notes", 3)];
 	if (named && !has("stamp", "code")) {
 		const label = means("label", has("description") ? 2 : 1, has("nombre") ? "words" : undefined);
 		return has("nombre") ? [label, means("quantity", 4, "counts")] : [label];

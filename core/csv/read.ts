@@ -4,8 +4,9 @@ import { textOf } from "./cells";
 import { type ColumnUse, guessUses } from "./columns";
 import { decodeText, guessEncoding } from "./decode";
 import { csvFailure } from "./failure";
-import { isPlainlyHeadings, usualWidthOf } from "./heading-row";
+import { usualWidthOf } from "./heading-row";
 import { type Column, type KeyRow, readKeyRows, type SkippedRow } from "./rows";
+import { startsAnotherList } from "./shape";
 import { HEADINGS_WITHIN, readTable, type Table, type TableRow } from "./table";
 
 const LIMIT_MB = 20;
@@ -57,7 +58,7 @@ export const headingsIn = ({ cells }: TableRow) =>
 /** The first rows, up to the next list's headings, without the titles and notes that stand alone among them. */
 function sampleOf(rows: TableRow[]): TableRow[] {
 	const first = rows.slice(0, SAMPLED_ROWS);
-	const end = first.findIndex((row, at) => at > 0 && row.number > first[at - 1].number + 1 && isPlainlyHeadings(row));
+	const end = first.findIndex((row, at) => startsAnotherList(row, first[at - 1]));
 	const list = end < 0 ? first : first.slice(0, end);
 	return usualWidthOf(list) > 1 ? list.filter((row) => usualWidthOf([row]) > 1) : list;
 }

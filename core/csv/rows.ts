@@ -1,11 +1,12 @@
 import { keyFieldsRule, type KeyFields } from "@/core/library/fields";
-import { counted } from "@/core/text";
 import { createAsideFinder, TITLE } from "./asides";
 import { isAmbiguousNumber, numberIn, splitTags, textOf } from "./cells";
 import type { ColumnUse } from "./columns";
-import { isPlainlyHeadings, usualWidthOf } from "./heading-row";
-import { meaningsOf, ownFieldOf } from "./headings";
-import { HEADINGS_WITHIN, SEPARATORS, type TableRow } from "./table";
+import { usualWidthOf } from "./heading-row";
+import { DOUBT, meaningsOf, ownFieldOf } from "./headings";
+import { inLabelOrder } from "./label-columns";
+import { createShapeChecker } from "./shape";
+import { HEADINGS_WITHIN, type TableRow } from "./table";
 
 export interface Column {
 	/** Empty where there is none. */
@@ -44,12 +45,11 @@ export const noteOf = ({ heading, value }: KeyRow["extras"][number]) => (heading
 
 /** The column whose cells are notes as they stand, with no heading put before them. */
 function plainNotesPlace(columns: Column[]): number {
-	const ranks = columns.map(
-		({ heading, use }) =>
-			(use === "notes" && meaningsOf(heading).find(({ field }) => field === "notes")?.rank) ?? false,
-	);
-	const best = Math.min(...ranks.map((rank) => (rank === false ? Infinity : rank)));
-	return best < 10 ? ranks.indexOf(best) : -1;
+	const ranks = columns.map(({ heading, use }) => {
+		const meaning = use === "notes" ? meaningsOf(heading).find(({ field }) => field === "notes") : undefined;
+		return meaning && meaning.rank < DOUBT ? meaning.rank : Infinity;
+	});
+	return ranks.some(Number.isFinite) ? ranks.indexOf(Math.min(...ranks)) : -1;
 }
 
 /** Every row becomes a key, or is skipped with its reason. None is cut or mended. */
@@ -57,19 +57,17 @@ export function readKeyRows(rows: TableRow[], columns: Column[], headings?: Tabl
 	const placesOf = (use: ColumnUse) => columns.flatMap((column, place) => (column.use === use ? place : []));
 	const ownPlaceOf = (use: ColumnUse) =>
 		placesOf(use).find((place) => ownFieldOf(columns[place].heading) === use) ?? -1;
-	const [labelPlaces, tagPlaces] = [placesOf("label"), placesOf("tags")];
+	const labelPlaces = inLabelOrder(placesOf("label"), (place) => columns[place].heading);
+	const tagPlaces = placesOf("tags");
 	const [[codePlace = -1], [quantityPlace = -1]] = [placesOf("code"), placesOf("quantity")];
 	const [ownTags, ownNotes, plainNotes] = [ownPlaceOf("tags"), ownPlaceOf("notes"), plainNotesPlace(columns)];
 	const notePlaces = placesOf("notes").sort((a, b) => Number(b === plainNotes) - Number(a === plainNotes) || a - b);
 
-	const titles = headings?.cells.map((cell) => cell.trim().toLowerCase());
-	// Some programs end every row but the headings with a separator.
-	const narrowest = rows.reduce((width, row) => Math.min(width, row.cells.length), Infinity);
-	const widest = Math.max(headings?.cells.length ?? columns.length, narrowest);
+	const checkShape = createShapeChecker(rows, columns.length, headings);
 	const usualWidth = usualWidthOf(rows.slice(0, HEADINGS_WITHIN.rows));
 	const title = !headings && usualWidth > 1 && usualWidthOf(rows.slice(0, 1)) === 1 ? rows[0] : undefined;
 	const findAside = createAsideFinder(
-		{ label: labelPlaces.length > 0 ? labelPlaces : [codePlace], code: codePlace, quantity: quantityPlace },
+		{ code: codePlace, quantity: quantityPlace },
 		usualWidth,
 	);
 
@@ -80,27 +78,6 @@ export function readKeyRows(rows: TableRow[], columns: Column[], headings?: Tabl
 					.map((place) => textOf(cells[place]))
 					.filter(Boolean)
 					.join(" ");
-
-	let otherHeadings: TableRow | undefined;
-	function faultInShape(row: TableRow, followsGap: boolean): string | undefined {
-		const { cells } = row;
-		if (titles?.every((title, place) => title === (cells[place] ?? "").trim().toLowerCase()) && titles.length > 1) {
-			otherHeadings = undefined;
-			return "It repeats the headings.";
-		}
-		if (followsGap && isPlainlyHeadings(row)) {
-			otherHeadings = row;
-			return "It holds the headings of another list.";
-		}
-		if (otherHeadings) return `It belongs to another list, whose headings are in row ${otherHeadings.number}.`;
-		if (cells.length > widest || (cells.length > columns.length && cells.slice(columns.length).join("").trim())) {
-			return `${counted(cells.length, "cell")} under ${counted(columns.length, "heading")}. Put quotes around text that holds the separator.`;
-		}
-		if (cells.length === 1 && columns.length > 1 && SEPARATORS.some((mark) => cells[0].includes(mark))) {
-			return "Its cells are not separated as the headings are.";
-		}
-		if (cells.some((cell) => cell.includes("\uFFFD"))) return "Some of its characters are unreadable.";
-	}
 
 	function keyOf(row: TableRow): KeyRow | string {
 		const { cells } = row;
@@ -145,12 +122,7 @@ export function readKeyRows(rows: TableRow[], columns: Column[], headings?: Tabl
 	const keys: KeyRow[] = [];
 	const skipped: SkippedRow[] = [];
 	for (const [at, row] of rows.entries()) {
-		const above = rows[at - 1];
-		const followsGap =
-			at > 0 &&
-			(row.number > above.number + 1 ||
-				(columns.length > 1 && above.cells.length > 0 && !above.cells.slice(1).join("")));
-		const result = faultInShape(row, followsGap) ?? keyOf(row);
+		const result = checkShape(row, rows[at - 1]) ?? keyOf(row);
 		if (typeof result !== "string") keys.push(result);
 		else {
 			const name = labelOf(row.cells) || textOf(row.cells.find((cell) => cell.trim()));

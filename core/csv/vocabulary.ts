@@ -39,8 +39,10 @@ const WORDS = {
 		verloren fehlend rückgabe zurück prêt prêté sortie perdu retour rendu prestada perdida devuelta devolución`,
 	category: "category categories group kategorie gruppe catégorie groupe famille categoría grupo",
 	type: "type kind class art typ tipo clase",
-	notes: `note comment remark memo info information detail observation obs bemerkung anmerkung notiz kommentar hinweis
+	notes: `note comment remark memo info information observation obs bemerkung anmerkung notiz kommentar hinweis
 		remarque commentaire nota comentario observación`,
+	details: "detail détail detalle",
+	pieces: "units pieces st piezas",
 	person: `holder keyholder owner tenant resident occupant guest staff employee teacher person user borrower contact
 		custodian contractor manager landlord who whom by assigned responsible first last full surname department dept
 		inhaber besitzer mieter mitarbeiter lehrer lehrkraft empfänger nutzer benutzer gast träger vorname nachname
@@ -60,14 +62,14 @@ const WORDS = {
 
 export type Topic = keyof typeof WORDS;
 
-/** "Tür", "Tuer" and "TUR" are one word. */
-const spelled = (text: string) => fold(text).replace(/([aou])e(?=[a-z])/g, "$1");
+/** "Tür" and "Tuer" are one word, but "du" and "due" are two. */
+const spelled = (word: string) => (word.length > 3 ? word.replace(/([aou])e/g, "$1") : word);
 
 // Reversed, so that a word that is listed twice has its first topic.
 const TOPICS = new Map(
 	Object.entries(WORDS)
 		.reverse()
-		.flatMap(([topic, words]) => words.split(/\s+/).map((word) => [spelled(word), topic as Topic] as const)),
+		.flatMap(([topic, words]) => words.split(/\s+/).map((word) => [spelled(fold(word)), topic as Topic] as const)),
 );
 
 const PLURAL_ENDINGS = [/s$/, /es$/, /[en]$/, /en$/];
@@ -100,13 +102,14 @@ function endingOf(word: string): Topic[] {
 	return [];
 }
 
-export const wordsOf = (text: string): string[] =>
-	spelled(text.replace(/([a-z])([A-Z])/g, "$1 $2").replace(/\(s\)/gi, "s")).match(
+const wordsOf = (text: string): string[] =>
+	fold(text.replace(/([a-z])([A-Z])/g, "$1 $2").replace(/\(s\)/gi, "s")).match(
 		/#|\d+|[a-z\u0370-\u1fff\u3040-\ud7ff]+/g,
 	) ?? [];
 
 /** What a heading's words are about, in their order. Null stands for a word that is not known. */
 export const topicsOf = (heading: string): (Topic | null)[] =>
 	wordsOf(heading)
+		.map(spelled)
 		.flatMap((word) => (word.length > LONGEST_WORD ? [null] : (partsOf(word) ?? [null, ...endingOf(word)])))
 		.filter((topic) => topic !== "filler");

@@ -124,6 +124,15 @@ describe("columns", () => {
 		]);
 	});
 
+	test("a unit comes before its door, whichever column is first", () => {
+		expect(briefly("Door,Key ID,Unit\nFront,K1,1A")).toEqual([["1A Front", "K1", 1]]);
+	});
+
+	test("keys that read like headings or a footer stay keys", () => {
+		expect(keysIn("Name,Category\nShed,Garden\n\nHouse,Spare\nLoft,Top")).toHaveLength(3);
+		expect(keysIn("Door,Key no\nShed,A1\nNotes,A2\nFirst floor,A3")).toHaveLength(3);
+	});
+
 	test("a second list with other headings is not read under the first one's", () => {
 		const file = "Door,Key,Qty\nFront,A1,2\nBack,A2,1\n\nKey no,Room,Floor\nB1,Hall,3\n";
 		expect(briefly(file)).toEqual([
