@@ -70,8 +70,12 @@ export function createAsideFinder({ code, quantity }: Places, usualWidth: number
 
 	function reasonOf({ cells, number }: TableRow, count: number): string | undefined {
 		const ownCode = textOf(cells[code]);
-		if (/^[a-z]/i.test(ownCode) && isCode(ownCode) && !cells[0].trimEnd().endsWith(":") && /\d/.test(ownCode)) return undefined;
-		const texts = cells.map((cell) => cell.trim()).filter(Boolean).map(fold);
+		if (/^[a-z]/i.test(ownCode) && isCode(ownCode) && !cells[0].trimEnd().endsWith(":") && /\d/.test(ownCode))
+			return undefined;
+		const texts = cells
+			.map((cell) => cell.trim())
+			.filter(Boolean)
+			.map(fold);
 		if (isTotal(cells, texts, count)) return "It looks like a row of totals.";
 		if (count >= 0) return undefined;
 
@@ -83,7 +87,9 @@ export function createAsideFinder({ code, quantity }: Places, usualWidth: number
 			return TITLE;
 		}
 		const words = first.split(" ").length;
-		const isProse = standsApart ? /[:.!]/.test(first) || words > 4 : (words > 4 && first.endsWith(".")) || /^\S+: /.test(first);
+		const isProse = standsApart
+			? /[:.!]/.test(first) || words > 4
+			: (words > 4 && first.endsWith(".")) || /^\S+: /.test(first);
 		if (isAlone && isProse) return NOTE;
 	}
 

@@ -58,7 +58,9 @@ function rankOf({ field, rank, needs }: Meaning, { heading, cells }: SampledColu
 		return place === 0 ? rank + UNLIKELY : rank;
 	}
 	const isCount = place > 0 && LOOKS.counts(values) && distinctIn(values) < values.length;
-	return (field === "code" && isCount && topics.join() === "number") || (field === "quantity" && place === 0) ? Infinity : rank;
+	return (field === "code" && isCount && topics.join() === "number") || (field === "quantity" && place === 0)
+		? Infinity
+		: rank;
 }
 
 /** For columns with no heading, or one in words that are not known. */

@@ -18,7 +18,8 @@ export function editsTo(key: KeyFields, row: KeyRow): Partial<KeyFields> {
 	if (given.quantity && fields.quantity !== key.quantity) edits.quantity = fields.quantity;
 
 	const tags = given.tags ? fields.tags : distinctTagNames([...key.tags, ...fields.tags]);
-	if (comparable.tags({ ...key, tags }) !== comparable.tags(key)) edits.tags = tags;
+	const isSameList = tags.length === key.tags.length && tags.every((name, place) => name === key.tags[place]);
+	if (!isSameList && comparable.tags({ ...key, tags }) !== comparable.tags(key)) edits.tags = tags;
 
 	const notes = given.notes ? fields.notes : withExtras(key.notes, row.extras);
 	if (notes !== key.notes && comparable.notes({ ...key, notes }) !== comparable.notes(key)) edits.notes = notes;

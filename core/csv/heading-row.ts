@@ -36,8 +36,13 @@ export function headingScoreOf(row: TableRow): number {
 export function isPlainlyHeadings(row: TableRow): boolean {
 	const cells = filledIn(row);
 	// "House, Spare" is a key and its tag, but nothing is called "Key no." or "Qty".
-	const isNoValue = (cell: string) => meaningsOf(cell).some(({ field, rank, needs }) => rank === 0 || (!needs && (field === "code" || field === "quantity")));
-	return cells.length > 1 && !cells.some(hasDigit) && headingScoreOf(row) >= 0.7 * cells.length && cells.some(isNoValue);
+	const isNoValue = (cell: string) =>
+		meaningsOf(cell).some(
+			({ field, rank, needs }) => rank === 0 || (!needs && (field === "code" || field === "quantity")),
+		);
+	return (
+		cells.length > 1 && !cells.some(hasDigit) && headingScoreOf(row) >= 0.7 * cells.length && cells.some(isNoValue)
+	);
 }
 
 /** The row that reads most like headings, with its score. */

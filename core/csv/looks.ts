@@ -14,7 +14,8 @@ type Test = (values: string[]) => boolean;
 
 export const filled = (cells: string[]) => cells.filter(Boolean);
 export const distinctIn = (cells: string[]) => new Set(cells).size;
-export const mostly = (cells: string[], test: (cell: string) => boolean) => 2 * cells.filter(test).length > cells.length;
+export const mostly = (cells: string[], test: (cell: string) => boolean) =>
+	2 * cells.filter(test).length > cells.length;
 
 const WORD = /[a-zà-ÿ\u03ac-\u03ce\u0430-\u045f]{3}|[\u3040-\ud7ff]|[A-Z]{4} /;
 

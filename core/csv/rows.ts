@@ -66,10 +66,7 @@ export function readKeyRows(rows: TableRow[], columns: Column[], headings?: Tabl
 	const checkShape = createShapeChecker(rows, columns.length, headings);
 	const usualWidth = usualWidthOf(rows.slice(0, HEADINGS_WITHIN.rows));
 	const title = !headings && usualWidth > 1 && usualWidthOf(rows.slice(0, 1)) === 1 ? rows[0] : undefined;
-	const findAside = createAsideFinder(
-		{ code: codePlace, quantity: quantityPlace },
-		usualWidth,
-	);
+	const findAside = createAsideFinder({ code: codePlace, quantity: quantityPlace }, usualWidth);
 
 	const labelOf = (cells: string[]) =>
 		labelPlaces.length === 1

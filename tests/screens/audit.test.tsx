@@ -15,13 +15,6 @@ import { native } from "./image-stand-ins";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
 
-// The shared file is kept for ten minutes, which must not keep the test running.
-const realTimeout = setTimeout;
-globalThis.setTimeout = (call, delay, ...values) => {
-	const timer = realTimeout(call, delay, ...values);
-	return delay > 60_000 ? timer.unref() : timer;
-};
-
 let library;
 
 async function addKey(label, shot) {
@@ -29,9 +22,25 @@ async function addKey(label, shot) {
 	if (shot) {
 		const path = await library.photoFiles.stage(await new File(cachedShot(shot).uri).bytes());
 		const unmeasured = { signature: null, shape: null, signatureVersion: FINGERPRINT_VERSION };
-		photos.push({ id: library.newId(), path, width: 1024, height: 768, createdAt: library.now().toISOString(), ...unmeasured });
+		photos.push({
+			id: library.newId(),
+			path,
+			width: 1024,
+			height: 768,
+			createdAt: library.now().toISOString(),
+			...unmeasured,
+		});
 	}
-	await saveKey(library, { id: library.newId(), label, code: null, quantity: 2, tags: [], notes: null, photos, primaryPhotoId: null });
+	await saveKey(library, {
+		id: library.newId(),
+		label,
+		code: null,
+		quantity: 2,
+		tags: [],
+		notes: null,
+		photos,
+		primaryPhotoId: null,
+	});
 }
 
 async function expectNothingLeft() {

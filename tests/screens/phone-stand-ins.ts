@@ -86,13 +86,12 @@ jest.mock("expo-camera", () => {
 	return { Camera, CameraView };
 });
 
-// The fixtures are at the stored size already.
-jest.mock("@/device/shrink-image", () => ({
-	async shrinkImage(uri) {
-		const { File } = jest.requireActual("expo-file-system");
-		return { bytes: await new File(uri).bytes(), width: 1024, height: 768 };
-	},
-}));
+// A shared file is kept for ten minutes, which must not keep the test running.
+const realTimeout = setTimeout;
+globalThis.setTimeout = Object.assign((call, delay, ...values) => {
+	const timer = realTimeout(call, delay, ...values);
+	return delay > 60_000 ? timer.unref() : timer;
+}, realTimeout);
 
 // As on a phone's Buffer. Libraries take one without it for Node's, and then expect Node's TextDecoder too.
 Buffer.TYPED_ARRAY_SUPPORT = true;

@@ -12,7 +12,9 @@ const coded = (code, message) => Object.assign(new Error(message), { code });
 /** The ways in which this platform's printing fails, as replacements for `render`. */
 export const FAILURES = Object.entries(
 	Platform.select({
-		android: { "an unwritten file": () => Promise.reject(coded("ERR_PDF_WRITE", "An error occured while writing the PDF data")) },
+		android: {
+			"an unwritten file": () => Promise.reject(coded("ERR_PDF_WRITE", "An error occured while writing the PDF data")),
+		},
 		ios: {
 			"an unsaved file": () => Promise.reject(coded("ERR_PDF_SAVING", "Error occurred while saving the PDF")),
 			"no data, which resolves": async () => false,
