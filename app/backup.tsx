@@ -7,31 +7,33 @@ import { LastBackup } from "@/components/backup/LastBackup";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { TextAction } from "@/components/ui/TextAction";
-import { useBackups } from "@/hooks/useBackups";
+import { type BackupOrder, useCreateBackup } from "@/hooks/useCreateBackup";
+import { useImportBackup } from "@/hooks/useImportBackup";
 import { useHasKeys } from "@/hooks/useKeyGrid";
 import { goBack } from "@/hooks/useSystemBack";
-import { forgetBackupOutcome, useBackupJob } from "@/stores/backup-job";
+import { backupJob } from "@/stores/backup-job";
 
 function leave() {
 	goBack();
-	forgetBackupOutcome();
+	backupJob.forgetOutcome();
 }
 
 export default function Backup() {
-	const { step, outcome } = useBackupJob();
-	const { error, create, importFile, restore } = useBackups();
+	const { step, outcome } = backupJob.useJob();
+	const create = useCreateBackup();
+	const { error, importFile, restore } = useImportBackup();
 	const hasKeys = useHasKeys();
 	const [creating, setCreating] = useState(false);
 
-	function begin(password?: string) {
-		create(password);
+	function begin(order: BackupOrder) {
+		void create(order);
 		setCreating(false);
 	}
 
 	if (step) return <BackupJob step={step} />;
 	if (creating) return <BackupForm onCreate={begin} onBack={() => setCreating(false)} />;
 
-	const message = outcome ?? error;
+	const message = outcome?.name === "done" ? outcome.result : (outcome?.message ?? error);
 	return (
 		<Screen title="Backup & Import" onBack={leave} pinned={message && <Notice message={message} />}>
 			<LastBackup />

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { OverdueBackup } from "@/components/backup/OverdueBackup";
 import { BottomBar } from "@/components/ui/BottomBar";
 import type { IconActionProps } from "@/components/ui/IconAction";
 import { ImportBanner } from "@/components/library/ImportBanner";
@@ -24,6 +25,7 @@ export default function Library() {
 	const reminders = (
 		<>
 			<ImportBanner />
+			<OverdueBackup />
 			<UnsavedDrafts />
 		</>
 	);

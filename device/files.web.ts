@@ -15,12 +15,16 @@ async function folderAt(names: string[], create = false) {
 	return folder;
 }
 
+function forgetFolders(removed: string) {
+	for (const path of folders.keys()) if (`${path}/`.startsWith(`${removed}/`)) folders.delete(path);
+}
+
 async function locate(path: string, create = false) {
 	const names = path.split("/");
 	return { folder: await folderAt(names.slice(0, -1), create), name: names[names.length - 1] };
 }
 
-async function fileAt(path: string) {
+export async function fileAt(path: string) {
 	const { folder, name } = await locate(path);
 	return (await folder.getFileHandle(name)).getFile();
 }
@@ -87,7 +91,7 @@ export const files: FileStore = {
 		await locate(path)
 			.then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
 			.catch(whenAbsent(undefined))
-			.finally(() => folders.clear());
+			.finally(() => forgetFolders(path));
 	},
 	list: (path) => list(path).catch(whenAbsent([])),
 	openSource: async (path) => openFileSource(await fileAt(path)),

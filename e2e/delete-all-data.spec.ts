@@ -80,7 +80,7 @@ test("after an import, a draft and changed settings, Delete all data gives a fre
 	const fresh = await lookAround(page);
 	await button(page, "Import backup").click();
 	await chooseFile(page, "Import backup", "samples/eight-keys.zip");
-	await page.getByRole("button", { name: /^Merge/ }).click();
+	await page.getByRole("button", { name: "Import", exact: true }).click();
 	await expect(shown(page, /^Imported: /)).toBeVisible();
 	await button(page, "Back").click();
 	await expect(shown(page, /^Imported from backup/)).toBeVisible();

@@ -5,7 +5,7 @@ import type { Library } from "@/core/library/library";
 import { ENTITLEMENT_ITEM } from "@/core/plans/plans";
 import { clearCaches } from "@/device/caches";
 import { closeCsvFile } from "./csv-import";
-import { cancelBackupJob, useBackupJob } from "./backup-job";
+import { useOverruled } from "./backup-job";
 import { useDrafts } from "./draft";
 import { useFilter } from "./filter";
 import { endAllJobs } from "./job";
@@ -20,8 +20,7 @@ const reset = <State>(store: StoreApi<State>) => store.setState(store.getInitial
 export async function deleteAllData(library: Library): Promise<void> {
 	await endAllJobs();
 	closeCsvFile();
-	await cancelBackupJob();
-	reset(useBackupJob);
+	reset(useOverruled);
 	reset(useDrafts);
 	reset(useFilter);
 	reset(useUndo);

@@ -8,7 +8,7 @@ import { addPhotoCommands } from "./commands/photos";
 
 const program = new Command("keys")
 	.description("Measures key photos, and opens libraries and backups without a phone.")
-	.option("--library <DIR>", "the library's folder, made if absent");
+	.option("--library <DIR>", "the library's folder, which import, import-csv and add make if absent");
 
 addBackupCommands(program);
 addCsvCommands(program);

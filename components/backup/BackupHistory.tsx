@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { listAutomaticBackups } from "@/core/backup/automatic";
+import { type AutomaticBackup, listAutomaticBackups } from "@/core/backup/automatic";
 import { type BackupRecord, listTransfers } from "@/core/backup/transfers";
 import { counted, momentOf } from "@/core/text";
 import { useLibraryQuery } from "@/hooks/useLibrary";
@@ -9,17 +9,18 @@ import { Words } from "@/components/ui/Words";
 
 const MODES = { merge: "merged", replace: "replaced the library" };
 
-const describe = ({ direction, fileName, keyCount, mode, encrypted }: BackupRecord) =>
-	[
-		`${direction === "export" ? "Exported" : "Imported"} ${fileName}`,
-		counted(keyCount, "key"),
-		mode && MODES[mode],
-		encrypted && "password",
-	]
+function verbOf({ direction, format, confirmed }: BackupRecord) {
+	if (direction === "import") return "Imported";
+	if (format === "csv") return "Exported";
+	return confirmed ? "Saved" : "Sent, unconfirmed:";
+}
+
+const describe = ({ fileName, keyCount, mode, encrypted, partial }: BackupRecord) =>
+	[fileName, counted(keyCount, "key"), partial && "partial", mode && MODES[mode], encrypted && "password"]
 		.filter(Boolean)
 		.join(" · ");
 
-export function BackupHistory({ onRestore }: { onRestore(id: string): void }) {
+export function BackupHistory({ onRestore }: { onRestore(backup: AutomaticBackup): void }) {
 	const automatic = useLibraryQuery(["automatic-backups"], listAutomaticBackups).data ?? [];
 	const transfers = useLibraryQuery(["transfers"], listTransfers).data ?? [];
 	if (automatic.length + transfers.length === 0) return null;
@@ -28,12 +29,12 @@ export function BackupHistory({ onRestore }: { onRestore(id: string): void }) {
 			<Words size="title" role="heading">
 				History
 			</Words>
-			{automatic.map(({ id, createdAt, keyCount }) => (
+			{automatic.map((backup) => (
 				<TextAction
-					key={id}
+					key={backup.path}
 					size="title"
-					note={`${momentOf(createdAt)} · ${counted(keyCount, "key")}`}
-					onPress={() => onRestore(id)}
+					note={`Before ${backup.cameBefore} · ${momentOf(backup.createdAt)} · ${counted(backup.keyCount, "key")}`}
+					onPress={() => onRestore(backup)}
 				>
 					Restore automatic backup
 				</TextAction>
@@ -42,7 +43,7 @@ export function BackupHistory({ onRestore }: { onRestore(id: string): void }) {
 				<View key={record.id}>
 					<Words>{momentOf(record.createdAt)}</Words>
 					<Words size="small" muted>
-						{describe(record)}
+						{`${verbOf(record)} ${describe(record)}`}
 					</Words>
 				</View>
 			))}

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { cancelBackupJob } from "@/stores/backup-job";
+import { backupJob } from "@/stores/backup-job";
 import { Field } from "@/components/ui/Field";
 import { Screen } from "@/components/ui/Screen";
 import { SECRET_INPUT } from "@/components/ui/secret-input";
@@ -11,7 +11,7 @@ export function BackupPassword({ error, answer }: { error?: string; answer(passw
 	return (
 		<Screen
 			title="Import backup"
-			onBack={cancelBackupJob}
+			onBack={backupJob.cancel}
 			action={password !== "" && { icon: "check", label: "Open backup", onPress: submit }}
 		>
 			<Words>This backup has a password.</Words>

@@ -1,43 +1,74 @@
-import { useState } from "react";
-import type { ImportPreview } from "@/core/backup/import-backup";
-import type { ImportMode } from "@/core/backup/plan-import";
-import { describeCounts } from "@/core/backup/wording";
+import { useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import type { Decision, ImportPreview } from "@/core/backup/import-backup";
+import { describeCounts, remarksOn } from "@/core/backup/wording";
+import { toggled } from "@/core/changes";
 import { counted, momentOf } from "@/core/text";
-import { cancelBackupJob } from "@/stores/backup-job";
-import { Confirmation } from "@/components/ui/Confirmation";
+import { backupJob, useOverruled } from "@/stores/backup-job";
+import { ChangeList } from "@/components/changes/ChangeList";
+import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { TextAction } from "@/components/ui/TextAction";
+import { SPACE, useColors } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
+import { AutomaticBackupNote } from "./AutomaticBackupNote";
+import { ConfirmChanges } from "./ConfirmChanges";
 
-export function BackupPreview({ preview, answer }: { preview: ImportPreview; answer(mode: ImportMode): void }) {
+const toggle = (id: string) => useOverruled.setState(({ chosen }) => ({ chosen: toggled(chosen, id) }));
+
+export function BackupPreview({ preview, answer }: { preview: ImportPreview; answer(decision: Decision): void }) {
+	const { ink } = useColors();
+	const { chosen } = useOverruled();
 	const [replacing, setReplacing] = useState(false);
-	const { createdAt, keyCount, merge, replace } = preview;
+	const replace = useMemo(() => replacing && preview.of("replace"), [preview, replacing]);
+	const merge = useMemo(() => preview.of("merge"), [preview]);
+	const { createdAt, keyCount, libraryIsEmpty, canReplace } = preview;
 
-	if (replacing) {
-		const message = `Replace the library with this backup? ${describeCounts(replace)} An automatic backup is made first, which the history can restore.`;
+	if (replace) {
 		return (
-			<Confirmation
+			<ConfirmChanges
 				title="Replace library"
-				message={message}
+				question="Replace the library with this backup?"
 				verb="Replace"
-				onConfirm={() => answer("replace")}
+				plan={replace}
+				onConfirm={() => answer({ mode: "replace" })}
 				onBack={() => setReplacing(false)}
 			/>
 		);
 	}
 
+	const footer = (
+		<Row style={[styles.footer, { borderColor: ink }]}>
+			<TextAction onPress={() => answer({ mode: "merge", chosen })}>{libraryIsEmpty ? "Import" : "Merge"}</TextAction>
+			{!libraryIsEmpty && canReplace && (
+				<TextAction size="title" onPress={() => setReplacing(true)}>
+					Replace library
+				</TextAction>
+			)}
+		</Row>
+	);
+	const overruled = chosen.size > 0 ? ` You have overruled ${counted(chosen.size, "line")}.` : "";
 	return (
-		<Screen title="Import backup" onBack={cancelBackupJob}>
-			<Words>{`Backup of ${momentOf(createdAt)}, with ${counted(keyCount, "key")}. Nothing has changed yet.`}</Words>
-			<TextAction
-				note={`${describeCounts(merge)} Where both have a key, the newer one wins.`}
-				onPress={() => answer("merge")}
-			>
-				Merge
-			</TextAction>
-			<TextAction note={describeCounts(replace)} onPress={() => setReplacing(true)}>
-				Replace library
-			</TextAction>
+		<Screen title="Import backup" onBack={backupJob.cancel} bare footer={footer}>
+			<ChangeList changes={merge.changes} chosen={chosen} onToggle={toggle}>
+				<Words>{`Backup of ${momentOf(createdAt)}, with ${counted(keyCount, "key")}. Nothing has changed yet.`}</Words>
+				{remarksOn(preview).map((remark) => (
+					<Words key={remark}>{remark}</Words>
+				))}
+				<Words size="small" muted>
+					{`${libraryIsEmpty ? "Import" : "Merge"}: ${describeCounts(merge.counts)}${overruled}`}
+				</Words>
+				{merge.overwrites && <AutomaticBackupNote />}
+			</ChangeList>
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({
+	footer: {
+		justifyContent: "space-between",
+		borderTopWidth: 1,
+		paddingHorizontal: SPACE.margin,
+		paddingVertical: SPACE.item,
+	},
+});

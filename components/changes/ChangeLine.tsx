@@ -7,12 +7,12 @@ import { Words } from "@/components/ui/Words";
 
 interface Props {
 	change: Change;
-	chosen: ReadonlySet<string>;
-	onToggle(choiceId: string): void;
+	chosen?: ReadonlySet<string>;
+	onToggle?(choiceId: string): void;
 }
 
 export function ChangeLine({ change: { text, warning, choices }, chosen, onToggle }: Props) {
-	const made = choices.find(({ id }) => chosen.has(id));
+	const made = choices.find(({ id }) => chosen?.has(id));
 	const offered = made ? [{ ...made, action: "Undo" }] : choices;
 	const note = made ? made.outcome : warning;
 	return (
@@ -23,7 +23,7 @@ export function ChangeLine({ change: { text, warning, choices }, chosen, onToggl
 			{note ? <Words size="small">{note}</Words> : null}
 			<Row style={styles.choices}>
 				{offered.map(({ id, action }) => (
-					<Tap key={id} label={`${action}, ${text}`} onPress={() => onToggle(id)} style={styles.choice}>
+					<Tap key={id} label={`${action}, ${text}`} onPress={() => onToggle?.(id)} style={styles.choice}>
 						<Words size="small" style={styles.action}>
 							{action}
 						</Words>

@@ -9,8 +9,8 @@ import { ChangeLine } from "./ChangeLine";
 interface Props {
 	changes: Change[];
 	/** The ids of the choices that were made. */
-	chosen: ReadonlySet<string>;
-	onToggle(choiceId: string): void;
+	chosen?: ReadonlySet<string>;
+	onToggle?(choiceId: string): void;
 	/** Goes above the lines, and scrolls with them. */
 	children?: ReactNode;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { dismissImportBanner, readImportBanner } from "@/core/backup/transfers";
 import { dayOf } from "@/core/text";
 import { useLibrary, useLibraryQuery } from "@/hooks/useLibrary";
-import { useBackupJob } from "@/stores/backup-job";
+import { backupJob } from "@/stores/backup-job";
 import { IconAction } from "@/components/ui/IconAction";
 import { TextAction } from "@/components/ui/TextAction";
 import { Words } from "@/components/ui/Words";
@@ -11,8 +11,8 @@ import { Words } from "@/components/ui/Words";
 /** On Library: the way back to a backup or import under way, or else the date of the backup last imported. */
 export function ImportBanner() {
 	const library = useLibrary();
-	const underWay = useBackupJob(({ step }) => step !== undefined);
-	const { data: date, refetch } = useLibraryQuery(["import-banner"], readImportBanner);
+	const underWay = backupJob.useJob(({ step }) => step !== undefined);
+	const { data: imported, refetch } = useLibraryQuery(["import-banner"], readImportBanner);
 	if (underWay) {
 		return (
 			<TextAction size="title" onPress={() => router.push("/backup")}>
@@ -20,10 +20,13 @@ export function ImportBanner() {
 			</TextAction>
 		);
 	}
-	if (!date) return null;
+	if (!imported) return null;
+	const text = `Imported from backup ${dayOf(imported.date)}${imported.partial ? " (partial)" : ""}`;
 	return (
 		<View style={styles.banner}>
-			<Words size="small" style={styles.text}>{`Imported from backup ${dayOf(date)}`}</Words>
+			<Words size="small" style={styles.text}>
+				{text}
+			</Words>
 			<IconAction
 				icon="close"
 				size={20}

@@ -16,14 +16,23 @@ interface Props {
 	children?: ReactNode;
 }
 
+/** The one large word at the foot of a confirmation. */
+export function Verb({ children, onPress, disabled }: { children: string; onPress(): void; disabled?: boolean }) {
+	return (
+		<Tap label={children} onPress={onPress} disabled={disabled} style={styles.decision}>
+			<Words size="decision" muted={disabled} style={styles.verb}>
+				{children}
+			</Words>
+		</Tap>
+	);
+}
+
 /** A whole screen for a step that is hard to take back. */
 export function Confirmation({ title, message, verb, onConfirm, onBack, disabled, children }: Props) {
 	const footer = (
-		<Tap label={verb} onPress={onConfirm} disabled={disabled} style={styles.decision}>
-			<Words size="decision" muted={disabled} style={styles.verb}>
-				{verb}
-			</Words>
-		</Tap>
+		<Verb onPress={onConfirm} disabled={disabled}>
+			{verb}
+		</Verb>
 	);
 	return (
 		<Screen title={title} onBack={onBack} footer={footer}>

@@ -33,12 +33,16 @@ export function bytesOfBase64(text: string, length: number): Uint8Array | null {
 	}
 }
 
-// Dates are stored as text, which sorts by time only while the year has four digits, also after later edits.
+// Dates are stored as text, which sorts by time only while the year has four digits. One that is near the end is moved
+// well back, so that the dates of later edits are left as they are.
 const EARLIEST = Date.parse("0001-01-01T00:00:00.000Z");
-const LATEST = Date.parse("9000-01-01T00:00:00.000Z");
+const TOO_LATE = Date.parse("9900-01-01T00:00:00.000Z");
+const MOVED_BACK = Date.parse("9000-01-01T00:00:00.000Z");
+
+const storedDate = (time: number) => new Date(time >= TOO_LATE ? MOVED_BACK : Math.max(EARLIEST, time)).toISOString();
 
 /** A date and time in any zone, read as the library stores it. */
 export const instantRule = z.pipe(
 	z.iso.datetime({ offset: true }),
-	z.transform((text) => new Date(Math.min(LATEST, Math.max(EARLIEST, Date.parse(text)))).toISOString()),
+	z.transform((text) => storedDate(Date.parse(text))),
 );

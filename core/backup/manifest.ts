@@ -21,7 +21,14 @@ const kdfRule = z
 		z.refine(({ N, r }) => N > 1 && 2 ** Math.round(Math.log2(N)) === N && N < 2 ** (16 * r)),
 	);
 
-const common = { createdAt: instantRule, keyCount: z.int().check(z.gte(0)) };
+const common = {
+	createdAt: instantRule,
+	keyCount: z.int().check(z.gte(0)),
+	partial: z.pipe(
+		z.nullish(z.boolean()),
+		z.transform((partial) => partial === true),
+	),
+};
 const manifestRule = z.discriminatedUnion("encrypted", [
 	z.object({ ...common, encrypted: z.literal(false) }),
 	z.object({ ...common, encrypted: z.literal(true), kdf: kdfRule, keyCheck: sixteenBytes }),

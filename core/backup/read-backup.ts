@@ -1,3 +1,4 @@
+import { onOneLine } from "@/core/changes";
 import type { ByteSource } from "@/core/ports";
 import { counted } from "@/core/text";
 import { BackupFailure, damaged, notABackup } from "./failure";
@@ -11,6 +12,7 @@ import { isReadable, readEntry } from "./zip-entry";
 
 export type OpenBackup = Awaited<ReturnType<typeof openBackup>>;
 
+const LONGEST_QUOTED_NAME = 80;
 const SPREADSHEET_PARTS = ["xl/workbook.xml", "content.xml", "Index/Document.iwa"];
 
 /** "" or the one folder that wraps the backup, with its slash. */
@@ -22,7 +24,10 @@ function findRoot(names: string[]): string {
 	if (SPREADSHEET_PARTS.some((name) => names.includes(name))) {
 		throw new BackupFailure("not-a-backup", "This is a spreadsheet. Save it as CSV, then import that.");
 	}
-	throw notABackup();
+	const inner = names.find((name) => /\.zip$/i.test(name) && !name.startsWith("__MACOSX/"));
+	if (!inner) throw notABackup();
+	const name = onOneLine(inner).slice(-LONGEST_QUOTED_NAME);
+	throw new BackupFailure("not-a-backup", `This zip holds another zip, "${name}". Unpack it, then import that one.`);
 }
 
 /** Reads and checks everything but the photos, which are then read one at a time. */
@@ -49,7 +54,7 @@ export async function openBackup(source: ByteSource, unlock: (manifest: Protecte
 	const manifest = parseManifest(await read(MANIFEST_NAME, "manifest", UNPROTECTED));
 	const protection = manifest.encrypted ? await unlock(manifest) : UNPROTECTED;
 	const contents = parseContents(await read(DATA_NAME, "data", protection));
-	if (contents.keys.length !== manifest.keyCount) {
+	if (contents.keys.length !== manifest.keyCount && contents.recordCount !== manifest.keyCount) {
 		throw damaged(`it should hold ${counted(manifest.keyCount, "key")}, but holds ${contents.keys.length}.`);
 	}
 
@@ -68,5 +73,5 @@ export async function openBackup(source: ByteSource, unlock: (manifest: Protecte
 		return bytes && isWholeJpeg(bytes) ? bytes : null;
 	}
 
-	return { manifest, contents, readPhoto };
+	return { manifest: { ...manifest, keyCount: contents.keys.length }, contents, readPhoto };
 }

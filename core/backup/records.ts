@@ -1,7 +1,8 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 import * as z from "zod/mini";
+import { byPart, type Copy, type DatedKey, type Deletions, latest, noteDeletion, PARTS } from "@/core/library/copy";
 import { fieldRules } from "@/core/library/fields";
-import type { Key, LibraryContents, Measurement, Photo, Tag } from "@/core/library/model";
+import type { Measurement, Photo } from "@/core/library/model";
 import { fingerprintFromBytes, fingerprintToBytes } from "@/core/library/fingerprint-bytes";
 import { FINGERPRINT_LENGTH, FINGERPRINT_VERSION, hashOf, type Signature } from "@/core/recognition/fingerprint";
 import { decodeShape } from "@/core/recognition/shape";
@@ -15,9 +16,10 @@ export const photoEntryName = (photoId: string) => `photos/${photoId}.jpg`;
 /** A photo of a backup, which has no file in the library yet. */
 export type ListedPhoto = Omit<Photo, "path">;
 
-interface BackupContents {
-	keys: (Key & { photos: ListedPhoto[] })[];
-	tags: Tag[];
+interface BackupContents extends Omit<Copy, "keys"> {
+	keys: (DatedKey & { photos: ListedPhoto[] })[];
+	/** With the keys that the file marks as deleted. */
+	recordCount: number;
 }
 
 // Ids end up in links and in the entry names of later backups, where a dot or a slash would mean something.
@@ -34,7 +36,16 @@ const keyRule = z.object({
 	primaryPhotoId: z.nullish(z.string()),
 	createdAt: instantRule,
 	updatedAt: instantRule,
+	changedAt: z.nullish(z.object(byPart(() => z.nullish(instantRule)))),
+	arrangement: z.catch(
+		z.nullish(z.object({ photoIds: z.array(id), primaryPhotoId: z.nullable(id), arrangedAt: instantRule })),
+		null,
+	),
+	// Another writer may keep a deleted key's record.
+	deletedAt: z.nullish(instantRule),
 });
+
+const deletionRule = z.object({ id, deletedAt: instantRule });
 
 const photoRule = z.object({
 	id,
@@ -53,10 +64,11 @@ const tagRule = z.object({
 	id,
 	name: fieldRules.tagName,
 	color: z.string().check(z.regex(/^#([\da-f]{3}|[\da-f]{6}|[\da-f]{8})$/i)),
+	renamedAt: z.catch(z.nullish(instantRule), null),
 });
 
 const list = z.custom<unknown[]>(Array.isArray);
-const dataRule = z.object({ keys: list, photos: list, tags: list });
+const dataRule = z.object({ keys: list, photos: list, tags: list, deletions: z.nullish(list) });
 
 /** Checks one record at a time and stops at the first bad one, so a million bad records cost no more. */
 function recordsById<Rule extends z.ZodMiniType<{ id: string }>>(rule: Rule, values: unknown[], noun: string) {
@@ -91,12 +103,38 @@ function measurementOf(record: z.output<typeof photoRule>): Measurement {
 	return { signature, shape: record.shape, signatureVersion: FINGERPRINT_VERSION };
 }
 
+/** A part with no date changed at `updatedAt`. So did all of them, if another program has moved that past their dates. */
+function datesOf({ updatedAt, changedAt: given, arrangement }: z.output<typeof keyRule>) {
+	const dates = PARTS.flatMap((part) => given?.[part] ?? []);
+	const trusted = latest("", ...dates) >= updatedAt ? given : null;
+	const changedAt = byPart((part) => trusted?.[part] ?? updatedAt);
+	const { arrangedAt, ...arranged } = arrangement ?? { photoIds: [], primaryPhotoId: null };
+	return {
+		updatedAt: latest(updatedAt, ...dates),
+		changedAt,
+		arrangement: arrangedAt === changedAt.photos ? arranged : null,
+	};
+}
+
+function deletionsOf(values: unknown[], keys: z.output<typeof keyRule>[]): Deletions {
+	const deletions: Deletions = new Map();
+	values.forEach((value, index) => {
+		const { id, deletedAt } = validated(deletionRule, value, `deletion ${index + 1}`);
+		noteDeletion(deletions, id, deletedAt);
+	});
+	for (const { id, deletedAt, updatedAt } of keys) {
+		if (deletedAt) noteDeletion(deletions, id, latest(deletedAt, updatedAt));
+	}
+	return deletions;
+}
+
 /** Reads data.json. A bad record refuses the backup; a reference to a record that is not there is dropped. */
 export function parseContents(bytes: Uint8Array | null): BackupContents {
 	const data = validated(dataRule, jsonFromBytes(DATA_NAME, bytes), DATA_NAME);
 	checkLimit("photoCount", data.photos.length);
 	const tags = recordsById(tagRule, data.tags, "tag");
-	const keys = [...recordsById(keyRule, data.keys, "key").values()];
+	const records = [...recordsById(keyRule, data.keys, "key").values()];
+	const keys = records.filter((key) => !key.deletedAt);
 	const photosByKey = new Map(keys.map((key) => [key.id, [] as ListedPhoto[]]));
 
 	for (const record of [...recordsById(photoRule, data.photos, "photo").values()].sort((a, b) => a.order - b.order)) {
@@ -104,20 +142,26 @@ export function parseContents(bytes: Uint8Array | null): BackupContents {
 		photosByKey.get(record.keyId)?.push({ id, width, height, createdAt, ...measurementOf(record) });
 	}
 	return {
-		keys: keys.map((key) => ({
+		keys: keys.map(({ deletedAt, ...key }) => ({
 			...key,
+			...datesOf(key),
 			tagIds: (key.tagIds ?? []).flatMap((tagId) => tags.get(tagId)?.id ?? []),
 			primaryPhotoId: key.primaryPhotoId ?? null,
 			photos: photosByKey.get(key.id) ?? [],
 		})),
-		tags: [...tags.values()],
+		tags: [...tags.values()].map((tag) => ({ ...tag, renamedAt: tag.renamedAt ?? null })),
+		deletions: deletionsOf(data.deletions ?? [], records),
+		recordCount: records.length,
 	};
 }
 
-export function contentsToBytes({ keys, tags }: LibraryContents): Uint8Array {
+export function contentsToBytes({ keys, tags, deletions }: Copy): Uint8Array {
 	const usedTagIds = new Set(keys.flatMap((key) => key.tagIds));
 	return jsonToBytes({
-		keys: keys.map(({ photos, ...key }) => key),
+		keys: keys.map(({ photos, arrangement, ...key }) => ({
+			...key,
+			...(arrangement && { arrangement: { ...arrangement, arrangedAt: key.changedAt.photos } }),
+		})),
 		photos: keys.flatMap((key) =>
 			key.photos.map(({ id, width, height, createdAt, signature, shape, signatureVersion }, order) => ({
 				id,
@@ -132,13 +176,9 @@ export function contentsToBytes({ keys, tags }: LibraryContents): Uint8Array {
 				fingerprintVersion: signatureVersion,
 			})),
 		),
-		tags: tags.filter((tag) => usedTagIds.has(tag.id)),
+		tags: tags
+			.filter((tag) => usedTagIds.has(tag.id))
+			.map((tag) => ({ ...tag, renamedAt: tag.renamedAt ?? undefined })),
+		deletions: [...deletions].map(([id, deletedAt]) => ({ id, deletedAt })),
 	});
-}
-
-/** The key with only these photos. If its primary photo is not among them, the first takes over. */
-export function withPhotos<Entry extends Key, Kept extends { id: string }>(key: Entry, photos: Kept[]) {
-	const primaryStays = key.primaryPhotoId === null || photos.some((photo) => photo.id === key.primaryPhotoId);
-	const primaryPhotoId = primaryStays ? key.primaryPhotoId : (photos.at(0)?.id ?? null);
-	return { ...(key as Omit<Entry, "photos">), photos, primaryPhotoId };
 }

@@ -1,11 +1,13 @@
+import { inLanes } from "@/core/lanes";
 import type { Library } from "@/core/library/library";
-import type { KeyEntry, Photo } from "@/core/library/model";
+import type { Photo } from "@/core/library/model";
 import { readEntries } from "@/core/library/read-rows";
+import { withPhotos } from "./arrangement";
 import { readLocalPhoto } from "./local-photo";
-import type { Incoming } from "./plan-import";
+import type { Incoming } from "./plan";
 import type { Progress } from "./progress";
 import type { OpenBackup } from "./read-backup";
-import { type ListedPhoto, withPhotos } from "./records";
+import type { ListedPhoto } from "./records";
 
 interface Staged extends Incoming {
 	/** The labels of keys with a photo that is missing or damaged in the backup. */
@@ -20,39 +22,56 @@ function sameBytes(a: Uint8Array, b: Uint8Array): boolean {
 
 /**
  * Checks every photo of a backup and gives it a file, while the library stays as it is: the library's own file where
- * that has the same bytes, or else one of `freshPaths`. The caller holds the library's files until it is done.
+ * that has the same bytes, or else a new one. Those that `work` does not save are removed when it ends.
  */
-export async function stagePhotos(library: Library, backup: OpenBackup, freshPaths: string[], progress?: Progress) {
-	const localKeys = await library.read((sql) => readEntries(sql));
-	const localPhotos = new Map(localKeys.flatMap((key) => key.photos.map((photo) => [photo.id, photo])));
-	const staged: Staged = { keys: [], tags: backup.contents.tags, brokenPaths: new Set(), keysMissingPhotos: [] };
-	let pathsUsed = 0;
+export function withStagedPhotos<T>(
+	library: Library,
+	backup: OpenBackup,
+	progress: Progress | undefined,
+	work: (staged: Staged) => Promise<T>,
+): Promise<T> {
+	const { photoFiles } = library;
+	return photoFiles.hold(async () => {
+		const localKeys = await library.read((sql) => readEntries(sql));
+		const ours = new Map(localKeys.flatMap((key) => key.photos.map((photo) => [photo.id, photo])));
+		const listed = backup.contents.keys.flatMap((key) => key.photos);
+		const paths = await photoFiles.reserve(listed.filter(({ id }) => !ours.has(id)).length);
+		let pathsUsed = 0;
+		const brokenPaths = new Set<string>();
 
-	async function stage(listed: ListedPhoto, bytes: Uint8Array): Promise<Photo> {
-		const ours = localPhotos.get(listed.id);
-		if (ours) {
-			const ourBytes = await readLocalPhoto(library.files, ours.path).catch(() => null);
-			if (!ourBytes) staged.brokenPaths.add(ours.path);
-			else if (sameBytes(ourBytes, bytes)) return listed.signature ? { ...listed, path: ours.path } : ours;
+		async function stage(photo: ListedPhoto, bytes: Uint8Array): Promise<Photo> {
+			const own = ours.get(photo.id);
+			if (own) {
+				const ownBytes = await readLocalPhoto(library.files, own.path).catch(() => null);
+				if (!ownBytes) brokenPaths.add(own.path);
+				else if (sameBytes(ownBytes, bytes))
+					return photo.signature ? { ...photo, path: own.path } : { ...own, createdAt: photo.createdAt };
+				paths.push(...(await photoFiles.reserve(1)));
+			}
+			const path = paths[pathsUsed++];
+			await library.files.write(path, bytes);
+			return { ...photo, path };
 		}
-		const path = freshPaths[pathsUsed++];
-		await library.files.write(path, bytes);
-		return { ...listed, path };
-	}
 
-	for (const key of backup.contents.keys) {
-		const photos: KeyEntry["photos"] = [];
-		let whole = true;
-		for (const listed of key.photos) {
-			await progress?.("reading", staged.keys.length / backup.contents.keys.length);
-			const bytes = await backup.readPhoto(listed.id);
+		try {
+			const good = new Map<string, Photo>();
+			await inLanes(listed, async (photo, index) => {
+				await progress?.("reading", index / listed.length);
+				const bytes = await backup.readPhoto(photo.id);
+				if (bytes) good.set(photo.id, await stage(photo, bytes));
+			});
+			const { keys, tags, deletions } = backup.contents;
 			// A damaged photo never replaces a good one, not even in Replace.
-			const photo = bytes ? await stage(listed, bytes) : localPhotos.get(listed.id);
-			if (photo) photos.push(photo);
-			if (!bytes) whole = false;
+			const photosOf = (photos: ListedPhoto[]) => photos.flatMap(({ id }) => good.get(id) ?? ours.get(id) ?? []);
+			return await work({
+				keys: keys.map((key) => withPhotos(key, photosOf(key.photos))),
+				tags,
+				deletions,
+				brokenPaths,
+				keysMissingPhotos: keys.filter((key) => key.photos.some(({ id }) => !good.has(id))).map((key) => key.label),
+			});
+		} finally {
+			await photoFiles.release(paths);
 		}
-		staged.keys.push(withPhotos(key, photos));
-		if (!whole) staged.keysMissingPhotos.push(key.label);
-	}
-	return staged;
+	});
 }

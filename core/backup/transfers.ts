@@ -1,10 +1,7 @@
+import { logged } from "@/core/error-log";
 import { createHistory } from "@/core/history";
 import type { Library } from "@/core/library/library";
-import { FOLDERS } from "@/core/library/photo-files";
-import { jsonFromBytes, jsonToBytes } from "./json";
-import type { ImportMode } from "./plan-import";
-import { countChanges, readRevisions } from "./revisions";
-import type { WrittenBackup } from "./write-backup";
+import type { ImportMode } from "./plan";
 
 // What is remembered of past backups and imports. Each note is made after the fact, so failing to make it fails nothing.
 
@@ -16,13 +13,14 @@ export interface BackupRecord {
 	keyCount: number;
 	mode?: ImportMode;
 	encrypted: boolean;
+	partial?: boolean;
+	/** An exported backup was read back from where it went, or the user said that it arrived. */
+	confirmed?: boolean;
 	createdAt: string;
 }
 
 const history = createHistory<BackupRecord>("backup-history");
 const BANNER = "imported-backup-date";
-/** A file, since it has a line for each key and AsyncStorage's items are small. */
-const LAST_BACKUP = `${FOLDERS.backups}/last.json`;
 
 export const listTransfers = (library: Library) => history.list(library.storage);
 
@@ -30,30 +28,22 @@ type Transfer = Omit<BackupRecord, "id" | "createdAt" | "encrypted"> & { encrypt
 
 export async function recordTransfer(library: Library, transfer: Transfer): Promise<void> {
 	const record = { id: library.newId(), createdAt: library.now().toISOString(), encrypted: false, ...transfer };
-	await history.add(library.storage, record).catch(() => undefined);
+	await history.add(library.storage, record).catch(logged("add to the backup history"));
 }
 
-export async function recordBackup(library: Library, fileName: string, backup: WrittenBackup): Promise<void> {
-	const { createdAt, keyCount, encrypted, revisions } = backup;
-	await recordTransfer(library, { direction: "export", format: "backup", fileName, keyCount, encrypted });
-	await library.files.write(LAST_BACKUP, jsonToBytes({ createdAt, revisions: [...revisions] })).catch(() => undefined);
+export const confirmTransfer = (library: Library, fileName: string) =>
+	history.revise(library.storage, (records) =>
+		records.map((record) => (record.fileName === fileName ? { ...record, confirmed: true } : record)),
+	);
+
+export const raiseImportBanner = (library: Library, backupDate: string, partial: boolean) =>
+	library.storage.setItem(BANNER, partial ? `${backupDate} partial` : backupDate).catch(logged("raise the banner"));
+
+/** The backup that was last imported, until its banner is dismissed. */
+export async function readImportBanner(library: Library): Promise<{ date: string; partial: boolean } | null> {
+	const [date, mark] = (await library.storage.getItem(BANNER))?.split(" ") ?? [];
+	return date ? { date, partial: mark === "partial" } : null;
 }
 
-/** The last backup's date and how many keys have changed since, or null if there was none. */
-export async function readLastBackup(library: Library): Promise<{ createdAt: string; changedKeys: number } | null> {
-	const last = await library.files
-		.read(LAST_BACKUP)
-		.then((bytes) => jsonFromBytes(LAST_BACKUP, bytes) as { createdAt: string; revisions: [string, string][] })
-		.catch(() => null);
-	if (!last) return null;
-	const changedKeys = countChanges(new Map(last.revisions), await library.read(readRevisions));
-	return { createdAt: last.createdAt, changedKeys };
-}
-
-export const raiseImportBanner = (library: Library, backupDate: string) =>
-	library.storage.setItem(BANNER, backupDate).catch(() => undefined);
-
-/** The date of the backup that was last imported, until its banner is dismissed. */
-export const readImportBanner = (library: Library) => library.storage.getItem(BANNER);
-
-export const dismissImportBanner = (library: Library) => library.storage.removeItem(BANNER);
+export const dismissImportBanner = (library: Library) =>
+	library.storage.removeItem(BANNER).catch(logged("dismiss the banner"));

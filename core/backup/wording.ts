@@ -1,5 +1,5 @@
-import { counted } from "@/core/text";
-import type { ImportCounts } from "./plan-import";
+import { counted, datedName, momentOf } from "@/core/text";
+import type { ImportCounts } from "./plan";
 
 // Sentences that the app and the command line share.
 
@@ -20,4 +20,23 @@ export const photosLeftOutOfBackup = (labels: string[]) =>
 export function describeCounts({ added, updated, kept, removed, photosLeftOut }: ImportCounts): string {
 	const keys = `${added} added, ${updated} updated, ${kept} kept, ${removed} removed.`;
 	return photosLeftOut === 0 ? keys : `${keys} No room for ${counted(photosLeftOut, "photo")}.`;
+}
+
+export const PARTIAL_CANNOT_REPLACE =
+	"This backup holds only part of a library, so it cannot replace yours. Merge it instead.";
+
+/** What is unusual about a backup, a sentence or two each. */
+export function remarksOn({ partial, futureDate }: { partial: boolean; futureDate: string | null }): string[] {
+	const remarks = partial ? ["This is a partial backup: it holds only the keys of some tags."] : [];
+	if (!futureDate) return remarks;
+	return [
+		...remarks,
+		`A clock is wrong: this backup has dates up to ${momentOf(futureDate)}, which is still to come. Check the date on both devices, since an older change may pass for the newer.`,
+	];
+}
+
+/** "key-backup-2027-01-06-090512.zip", in local time, so that two of one day neither collide nor look alike. */
+export function backupNameOf(date: Date, partial: boolean): string {
+	const time = date.toTimeString().slice(0, 8).replace(/:/g, "");
+	return datedName(partial ? "key-backup-partial" : "key-backup", date, "zip").replace(/\.zip$/, `-${time}.zip`);
 }

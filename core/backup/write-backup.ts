@@ -1,8 +1,13 @@
+import { logged } from "@/core/error-log";
 import { isFailure } from "@/core/failure";
+import { inLanes } from "@/core/lanes";
+import type { Copy } from "@/core/library/copy";
 import type { Library } from "@/core/library/library";
-import type { KeyEntry, LibraryContents, Photo } from "@/core/library/model";
-import { readContents } from "@/core/library/read-rows";
+import type { KeyEntry, Photo } from "@/core/library/model";
+import { readCopy } from "@/core/library/read-copy";
 import type { ByteSink, ByteSource, FileStore } from "@/core/ports";
+import { createQueue } from "@/core/queue";
+import { withPhotos } from "./arrangement";
 import { BackupFailure } from "./failure";
 import { jsonToBytes } from "./json";
 import { checkLimit } from "./limits";
@@ -11,12 +16,12 @@ import { MANIFEST_NAME, SCHEMA_VERSION } from "./manifest";
 import type { Progress } from "./progress";
 import { protect, type Secret, unlock, UNPROTECTED } from "./protection";
 import { openBackup } from "./read-backup";
-import { contentsToBytes, DATA_NAME, photoEntryName, withPhotos } from "./records";
-import { type Revisions, revisionsOf } from "./revisions";
+import { contentsToBytes, DATA_NAME, photoEntryName } from "./records";
+import { readRevisions, type Revisions } from "./revisions";
 import { createZipWriter } from "./zip-writer";
 
 /** The file to write, and then to read back. After a failure it is the caller's to remove. */
-interface BackupTarget {
+export interface BackupTarget {
 	openSink(): Promise<ByteSink>;
 	openSource(): Promise<ByteSource>;
 }
@@ -29,6 +34,8 @@ export const targetIn = (files: FileStore, path: string): BackupTarget => ({
 interface Options {
 	secret?: Secret;
 	progress?: Progress;
+	/** Makes it a partial backup, of the keys with any of these tags. */
+	tagIds?: string[];
 	/** Fail on a photo file that is there but will not open, where otherwise it is left out. */
 	strict?: boolean;
 }
@@ -37,6 +44,7 @@ export interface WrittenBackup {
 	createdAt: string;
 	keyCount: number;
 	encrypted: boolean;
+	partial: boolean;
 	/** The labels of keys with a photo that was missing or damaged here, and so was left out. */
 	keysMissingPhotos: string[];
 	revisions: Revisions;
@@ -45,7 +53,10 @@ export interface WrittenBackup {
 /** Writes the library as it is at this moment, whatever is edited meanwhile, and then reads all of it back. */
 export function writeBackup(library: Library, target: BackupTarget, options: Options = {}): Promise<WrittenBackup> {
 	return library.photoFiles.hold(async () => {
-		const snapshot = await library.read(readContents);
+		const [whole, revisions] = await library.read(
+			async (sql) => [await readCopy(sql), await readRevisions(sql)] as const,
+		);
+		const snapshot = options.tagIds ? partOf(whole, options.tagIds) : whole;
 		const date = library.now();
 		await refuseOversized(library.files, photosOf(snapshot.keys));
 
@@ -59,29 +70,43 @@ export function writeBackup(library: Library, target: BackupTarget, options: Opt
 			createdAt: date.toISOString(),
 			keyCount: written.length,
 			encrypted: options.secret !== undefined,
+			partial: options.tagIds !== undefined,
 			keysMissingPhotos: incomplete.map((key) => key.label),
-			revisions: revisionsOf(snapshot.keys),
+			revisions,
 		};
 	});
 }
+
+/** Each key keeps all its tags, or a merge would take the others off it. Deletions name no key, so all go along. */
+const partOf = (copy: Copy, tagIds: string[]): Copy => ({
+	...copy,
+	keys: copy.keys.filter((key) => key.tagIds.some((id) => tagIds.includes(id))),
+});
 
 const photosOf = <Kept>(keys: { photos: Kept[] }[]) => keys.flatMap((key) => key.photos);
 
 async function refuseOversized(files: FileStore, photos: Photo[]) {
 	checkLimit("photoCount", photos.length);
 	let total = 0;
-	for (const { path } of photos) checkLimit("archive", (total += (await files.size(path)) ?? 0));
+	await inLanes(photos, async ({ path }) => {
+		const size = await files.size(path);
+		checkLimit("archive", (total += size ?? 0));
+	});
 }
 
 /** Gives the keys as written. data.json goes last, since only then is it known which photos could be read. */
-async function writeArchive(files: FileStore, snapshot: LibraryContents, date: Date, sink: ByteSink, options: Options) {
+async function writeArchive(files: FileStore, snapshot: Copy, date: Date, sink: ByteSink, options: Options) {
 	const { secret, progress, strict } = options;
 	await progress?.("writing", 0);
 	const { protection, manifestFields } = secret
 		? await protect(secret)
 		: { protection: UNPROTECTED, manifestFields: {} };
 	const zip = createZipWriter(sink, date);
-	const addSealed = async (name: string, plain: Uint8Array) => zip.add(name, await protection.seal(name, plain));
+	const inTurn = createQueue();
+	async function addSealed(name: string, plain: Uint8Array) {
+		const sealed = await protection.seal(name, plain);
+		await inTurn(() => zip.add(name, sealed));
+	}
 
 	await zip.add(
 		MANIFEST_NAME,
@@ -90,25 +115,29 @@ async function writeArchive(files: FileStore, snapshot: LibraryContents, date: D
 			createdAt: date.toISOString(),
 			keyCount: snapshot.keys.length,
 			encrypted: secret !== undefined,
+			...(options.tagIds && { partial: true }),
 			...manifestFields,
 		}),
 	);
 
-	const keys: KeyEntry[] = [];
-	for (const key of snapshot.keys) {
-		const photos: Photo[] = [];
-		for (const photo of key.photos) {
-			const reading = readLocalPhoto(files, photo.path);
-			const bytes = await (strict ? reading : reading.catch(() => null));
-			if (!bytes) continue;
-			await addSealed(photoEntryName(photo.id), bytes);
-			photos.push(photo);
-		}
-		keys.push(withPhotos(key, photos));
-		await progress?.("writing", keys.length / snapshot.keys.length);
-	}
+	const photos = photosOf(snapshot.keys);
+	const written = new Set<Photo>();
+	await inLanes(photos, async (photo, index) => {
+		await progress?.("writing", index / photos.length);
+		const reading = readLocalPhoto(files, photo.path);
+		const bytes = await (strict ? reading : reading.catch(logged("read a photo for a backup", null)));
+		if (!bytes) return;
+		await addSealed(photoEntryName(photo.id), bytes);
+		written.add(photo);
+	});
 
-	const data = contentsToBytes({ keys, tags: snapshot.tags });
+	const keys = snapshot.keys.map((key) =>
+		withPhotos(
+			key,
+			key.photos.filter((photo) => written.has(photo)),
+		),
+	);
+	const data = contentsToBytes({ ...snapshot, keys });
 	checkLimit("data", data.length);
 	await addSealed(DATA_NAME, data);
 	await zip.finish();
@@ -130,8 +159,8 @@ async function verify(source: ByteSource, keys: KeyEntry[], { secret, progress }
 	);
 	const photos = photosOf(backup.contents.keys);
 	if (backup.contents.keys.length !== keys.length || photos.length !== photosOf(keys).length) throw unverified();
-	for (const [index, photo] of photos.entries()) {
+	await inLanes(photos, async (photo, index) => {
+		await progress?.("verifying", index / photos.length);
 		if (!(await backup.readPhoto(photo.id))) throw unverified();
-		await progress?.("verifying", (index + 1) / photos.length);
-	}
+	});
 }

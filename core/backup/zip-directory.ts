@@ -1,6 +1,6 @@
 import { utf8toStringLoose } from "@exodus/bytes/utf8.js";
 import type { ByteSource } from "@/core/ports";
-import { BackupFailure, damaged, notABackup } from "./failure";
+import { damaged, incomplete, notABackup } from "./failure";
 import { checkLimit } from "./limits";
 import { CENTRAL, END, END64, END64_LOCATOR, fieldsOf, type ZipEntry } from "./zip-layout";
 
@@ -34,11 +34,14 @@ async function findDirectory(source: ByteSource) {
 	const tail = fieldsOf(await source.read(source.size - tailLength, tailLength));
 	let end = tailLength - END.length;
 	while (end >= 0 && tail.u32(end) !== END.signature) end--;
-	if (end < 0) throw new BackupFailure("incomplete", "This backup is incomplete. Copy or download it again.");
+	if (end < 0) throw incomplete();
 
 	const locator = end - END64_LOCATOR.length;
 	if (locator < 0 || tail.u32(locator) !== END64_LOCATOR.signature) {
-		return { offset: tail.u32(end + END.offset), size: tail.u32(end + END.size) };
+		const [offset, size] = [tail.u32(end + END.offset), tail.u32(end + END.size)];
+		// Else this is the end of a zip inside one that was cut off.
+		if (offset + size < source.size - tailLength + end) throw incomplete();
+		return { offset, size };
 	}
 	const wideEnd = fieldsOf(
 		await source.read(Math.min(source.size, tail.u64(locator + END64_LOCATOR.offset)), END64.length),

@@ -26,17 +26,19 @@ interface ImportOptions {
 /** Imports the whole list or none of it, against the library as it is now, and returns what was done. */
 export async function importKeyList(library: Library, list: KeyList, options: ImportOptions): Promise<CsvPlan> {
 	const { fileName, keyLimit = Infinity, chosen, progress } = options;
-	const attempt = (mayWrite: (plan: CsvPlan) => boolean) =>
-		library.write(async (sql) => {
-			const plan = planCsvImport(matchRows(list, await readListedKeys(sql)), chosen);
-			if (passesLimit(plan, keyLimit)) throw csvFailure("key-limit", describeLimit(plan, keyLimit));
-			if (mayWrite(plan)) await writePlan(sql, library, plan);
-			return plan;
-		});
+	async function attempt(sql: Transaction, mayWrite: (plan: CsvPlan) => boolean) {
+		const plan = planCsvImport(matchRows(list, await readListedKeys(sql)), chosen);
+		if (passesLimit(plan, keyLimit)) throw csvFailure("key-limit", describeLimit(plan, keyLimit));
+		if (mayWrite(plan)) await writePlan(sql, library, plan);
+		return plan;
+	}
 
 	// A backup reads the library, so it cannot run inside the transaction that finds it is needed.
-	let plan = await attempt(overwritesNothing);
-	if (!overwritesNothing(plan)) plan = await withAutomaticBackup(library, () => attempt(() => true), progress);
+	let plan = await library.write((sql) => attempt(sql, overwritesNothing));
+	if (!overwritesNothing(plan)) {
+		const before = `importing ${fileName}`;
+		plan = await withAutomaticBackup(library, { before, progress }, (sql) => attempt(sql, () => true));
+	}
 	const keyCount = plan.added.length + plan.updated.length + plan.unchanged;
 	await recordTransfer(library, { direction: "import", format: "csv", fileName, keyCount });
 	return plan;

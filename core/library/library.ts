@@ -1,3 +1,4 @@
+import { logged } from "@/core/error-log";
 import type { Database, FileStore, KeyValueStore } from "@/core/ports";
 import { connect } from "./connection";
 import { createPhotoFiles, FOLDERS } from "./photo-files";
@@ -22,7 +23,8 @@ export async function openLibrary({ database, ...parts }: LibraryParts) {
 	const photoFiles = createPhotoFiles(connection, parts.files, parts.newId);
 
 	// Tidying can wait for another start: a full disk must not keep anyone from their keys.
-	await Promise.allSettled([parts.files.remove(FOLDERS.temporary), connection.write((sql) => eraseDeletedKeys(sql))]);
+	const tidying = [parts.files.remove(FOLDERS.temporary), connection.write((sql) => eraseDeletedKeys(sql))];
+	await Promise.all(tidying.map((chore) => chore.catch(logged("tidy the library"))));
 	await photoFiles.sweep();
 
 	return { ...parts, ...connection, photoFiles, signatures: createSignatureIndex(connection) };

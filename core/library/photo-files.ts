@@ -1,3 +1,5 @@
+import { logError } from "@/core/error-log";
+import { inLanes } from "@/core/lanes";
 import type { FileStore } from "@/core/ports";
 import { type Connection, insertRows, LIST } from "./connection";
 
@@ -18,9 +20,10 @@ export function createPhotoFiles(connection: Connection, files: FileStore, newId
 	const reserved = new Set<string>();
 	let holds = 0;
 
-	/** Paths to write new photos to. Release them once they are saved or given up. */
-	async function reserve(count: number): Promise<string[]> {
-		const paths = Array.from({ length: count }, () => `${FOLDERS.photos}/${newId()}.jpg`);
+	/** Paths to write new photos, or automatic backups, to. Release them once they are saved or given up. */
+	async function reserve(count: number, pathOf = (id: string) => `${FOLDERS.photos}/${id}.jpg`): Promise<string[]> {
+		if (count === 0) return [];
+		const paths = Array.from({ length: count }, () => pathOf(newId()));
 		for (const path of paths) reserved.add(path);
 		const rows = paths.map((path) => [path]);
 		await connection.write((sql) => insertRows(sql, "loose_files", rows));
@@ -46,11 +49,13 @@ export function createPhotoFiles(connection: Connection, files: FileStore, newId
 				return holds > 0 ? [] : rows.map((row) => row.path).filter((path) => !reserved.has(path));
 			});
 			if (paths.length === 0) return;
-			for (const path of paths) await Promise.all([files.remove(path), files.remove(thumbnailPathOf(path))]);
+			await inLanes([...new Set([...paths, ...paths.map(thumbnailPathOf)])], (path) => files.remove(path));
 			await connection.write((sql) =>
 				sql.run(`DELETE FROM loose_files WHERE path IN ${LIST}`, [JSON.stringify(paths)]),
 			);
-		} catch {}
+		} catch (error) {
+			logError("remove loose files", error);
+		}
 	}
 
 	/** Those of the paths that no row has claimed are removed. */

@@ -9,8 +9,8 @@ interface PhotoRow extends Omit<Photo, "signature"> {
 	fingerprint: string;
 }
 
-const among = (column: string, ids?: string[]) => (ids ? `${column} IN ${LIST}` : "true");
-const bound = (ids?: string[]) => (ids ? [JSON.stringify(ids)] : []);
+export const among = (column: string, ids?: string[]) => (ids ? `${column} IN ${LIST}` : "true");
+export const bound = (ids?: string[]) => (ids ? [JSON.stringify(ids)] : []);
 
 /** The given keys or all of them, in label order, without photos. Deleted keys are left out. */
 export async function readKeys(sql: Sql, ids?: string[]): Promise<Key[]> {
@@ -50,5 +50,14 @@ export async function readContents(sql: Sql): Promise<LibraryContents> {
 
 export async function countKeys(sql: Sql): Promise<number> {
 	const [{ count }] = await sql.all<{ count: number }>("SELECT count(*) AS count FROM keys WHERE deleted_at IS NULL");
+	return count;
+}
+
+export async function countKeysWithAnyTag(sql: Sql, tagIds: string[]): Promise<number> {
+	const [{ count }] = await sql.all<{ count: number }>(
+		`SELECT count(*) AS count FROM keys
+		WHERE +deleted_at IS NULL AND id IN (SELECT key_id FROM key_tags WHERE tag_id IN ${LIST})`,
+		bound(tagIds),
+	);
 	return count;
 }

@@ -77,4 +77,26 @@ export const MIGRATIONS = [
 	UPDATE photos SET print_version = 0;
 	ALTER TABLE identify_sessions ADD COLUMN added_photo_id TEXT;
 	`,
+	`
+	-- JSON. Null while every part dates from updated_at.
+	ALTER TABLE keys ADD COLUMN changed_at TEXT;
+	ALTER TABLE keys ADD COLUMN arrangement TEXT;
+	ALTER TABLE tags ADD COLUMN renamed_at TEXT;
+
+	-- Deleted keys and removed photos.
+	CREATE TABLE deletions (id TEXT PRIMARY KEY, deleted_at TEXT NOT NULL) WITHOUT ROWID;
+
+	CREATE TABLE automatic_backups (
+		position INTEGER PRIMARY KEY,
+		path TEXT NOT NULL UNIQUE,
+		state TEXT,
+		came_before TEXT NOT NULL,
+		key_count INTEGER NOT NULL,
+		created_at TEXT NOT NULL
+	);
+	CREATE TRIGGER backup_claims_file AFTER INSERT ON automatic_backups
+		BEGIN DELETE FROM loose_files WHERE path = NEW.path; END;
+	CREATE TRIGGER backup_frees_file AFTER DELETE ON automatic_backups
+		BEGIN INSERT OR IGNORE INTO loose_files VALUES (OLD.path); END;
+	`,
 ];

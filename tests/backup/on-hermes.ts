@@ -1,5 +1,5 @@
 import "@/tests/support/phone-globals";
-import { planBackupImport } from "@/core/backup/plan-import";
+import { planMerge } from "@/core/backup/plan-merge";
 import { openBackup } from "@/core/backup/read-backup";
 import { photoEntryName } from "@/core/backup/records";
 import { readDirectory } from "@/core/backup/zip-directory";
@@ -14,12 +14,11 @@ const sourceOf = (bytes) => ({
 /** Opens a backup, plans its merge, and writes its entries into a new zip. */
 async function copy(source) {
 	const { contents, readPhoto } = await openBackup(source);
-	const { counts } = planBackupImport(
-		{ keys: [], tags: [] },
-		{ ...contents, brokenPaths: new Set() },
-		"merge",
-		() => "id",
-	);
+	const incoming = { ...contents, brokenPaths: new Set() };
+	const options = { chosen: new Set(), now: new Date(), newId: () => "id" };
+	const first = planMerge({ keys: [], tags: [], deletions: new Map() }, incoming, options);
+	const renamed = contents.keys.map((key) => ({ ...key, label: `${key.label}!` }));
+	const { changes } = planMerge(first, { ...incoming, keys: renamed }, options);
 	const written = [];
 	const zip = createZipWriter({ write: async (bytes) => bytes.forEach((byte) => written.push(byte)) }, new Date());
 	for (const [name, entry] of await readDirectory(source)) {
@@ -29,7 +28,7 @@ async function copy(source) {
 	for (const { id } of contents.keys.flatMap((key) => key.photos))
 		await zip.add(photoEntryName(id), await readPhoto(id));
 	await zip.finish();
-	return { counts, labels: contents.keys.map((key) => key.label), written };
+	return { counts: first.counts, lines: changes.map((change) => change.text), written };
 }
 
 copy(sourceOf(new Uint8Array(globalThis.INPUT))).then(

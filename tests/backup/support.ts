@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { importBackup } from "@/core/backup/import-backup";
 import { targetIn, writeBackup } from "@/core/backup/write-backup";
+import { printable } from "@/core/changes";
 import { cipher } from "@/tools/node/cipher";
 
 export { listKeys } from "@/tools/commands/list";
@@ -20,11 +21,11 @@ const sourceOf = (bytes) => ({
 	close: async () => undefined,
 });
 
-export const importBytes = (library, bytes, mode = "merge", { password, ...answers } = {}) =>
+export const importBytes = (library, bytes, mode = "merge", { password, chosen, ...answers } = {}) =>
 	importBackup(library, sourceOf(bytes), cipher, {
 		askPassword: async () => password,
 		confirmMissingPhotos: (labels) => Promise.reject(new Error(`Missing: ${labels}`)),
-		chooseMode: async () => mode,
+		decide: async (preview) => ({ mode, chosen: chosen && new Set(chosen(preview.of(mode).changes)) }),
 		...answers,
 	});
 
@@ -33,3 +34,21 @@ export async function exportBytes(library, { password, ...options } = {}) {
 	await writeBackup(library, targetIn(library.files, "temporary/out.zip"), { secret, ...options });
 	return library.files.read("temporary/out.zip");
 }
+
+/** The preview of an import that is then called off. */
+export async function previewOf(library, bytes, answers = {}) {
+	let seen;
+	const stop = new Error("Called off");
+	const decide = (preview) => ((seen = preview), Promise.reject(stop));
+	await importBytes(library, bytes, "merge", { decide, ...answers }).catch(
+		(error) => error === stop || Promise.reject(error),
+	);
+	return seen;
+}
+
+export const linesOf = async (library, bytes, mode = "merge") =>
+	(await previewOf(library, bytes)).of(mode).changes.map(printable);
+
+/** For `chosen`: the first choice of each line that matches. */
+export const overrule = (pattern) => (changes) =>
+	changes.filter(({ text }) => pattern.test(text)).flatMap(({ choices }) => choices.slice(0, 1).map(({ id }) => id));

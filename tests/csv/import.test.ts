@@ -1,5 +1,5 @@
 import JSZip from "jszip";
-import { automaticBackupPath, listAutomaticBackups } from "@/core/backup/automatic";
+import { listAutomaticBackups } from "@/core/backup/automatic";
 import { matchRows, planCsvImport } from "@/core/csv/plan";
 import { writeKeyList } from "@/core/csv/write";
 import { messageOf } from "@/core/failure";
@@ -114,7 +114,7 @@ describe("the automatic backup", () => {
 		await importInto(library, overwriting);
 
 		const backups = await listAutomaticBackups(library);
-		const zip = await JSZip.loadAsync(await library.files.read(automaticBackupPath(backups[0].id)));
+		const zip = await JSZip.loadAsync(await library.files.read(backups[0].path));
 		const { keys } = JSON.parse(await zip.file("data.json").async("string"));
 		expect(backups).toHaveLength(1);
 		expect(keys.map(({ label, quantity }) => `${label} ${quantity}`)).toEqual(["Loft 1", "Shed 2"]);

@@ -6,6 +6,7 @@ import { findKey } from "@/core/library/browse";
 import { identify } from "@/core/library/identify";
 import { countWaitingPhotos, isPictureOnly, measuredKeyOf, measureWaitingPhotos } from "@/core/library/measure-photos";
 import { keepWhole } from "@/core/library/new-photo";
+import { readCopy } from "@/core/library/read-copy";
 import { readContents } from "@/core/library/read-rows";
 import { FINGERPRINT_VERSION } from "@/core/recognition/fingerprint";
 import { distance } from "@/core/recognition/math/geometry";
@@ -101,7 +102,7 @@ describe("in a backup", () => {
 		const picture = await keepWhole(library, (await findIn("k001-library")).picture, "no-key");
 		const photos = [(await shoot(library, "k001-library")).photo, picture.photo];
 		await addKey(library, { photos });
-		const data = JSON.parse(Buffer.from(contentsToBytes(await library.read(readContents))).toString());
+		const data = JSON.parse(Buffer.from(contentsToBytes(await library.read(readCopy))).toString());
 		Object.assign(data.photos[0], change);
 		return { photos, read: parseContents(Buffer.from(JSON.stringify(data))).keys[0].photos };
 	}

@@ -3,16 +3,16 @@ import type { Command } from "commander";
 import { recordTransfer } from "@/core/backup/transfers";
 import { readListedKeys } from "@/core/csv/listed-keys";
 import { writeKeyList } from "@/core/csv/write";
-import type { Library } from "@/core/library/library";
 import { counted } from "@/core/text";
 import { openFileSink } from "@/tools/node/files";
+import type { FolderLibrary } from "@/tools/node/library";
 import { replaceFile } from "@/tools/node/replace-file";
 import { addImportCsvCommand } from "./import-csv";
 import { withLibrary } from "./with-library";
 
-async function exportCsv(library: Library, file: string) {
+async function exportCsv(library: FolderLibrary, file: string) {
 	const keys = await library.read(readListedKeys);
-	await replaceFile(file, async (draft) => {
+	await replaceFile(library, file, async (draft) => {
 		const sink = await openFileSink(draft);
 		await sink.write(writeKeyList(keys)).finally(sink.close);
 	});

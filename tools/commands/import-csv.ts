@@ -1,4 +1,3 @@
-import { statSync } from "node:fs";
 import { basename } from "node:path";
 import { type Command, InvalidArgumentError, Option } from "commander";
 import { type Change, printable } from "@/core/changes";
@@ -13,7 +12,7 @@ import { describeOutcome, describePlan, letterOf, remarksOn, skippedCountOf, USE
 import { Failure } from "@/core/failure";
 import type { Library } from "@/core/library/library";
 import { fold } from "@/core/text";
-import { openFileSource } from "@/tools/node/files";
+import { openNamedFile } from "@/tools/node/files";
 import { withLibrary } from "./with-library";
 
 interface Options {
@@ -46,8 +45,7 @@ function placeOf(name: string, { columns }: KeyList): number {
 }
 
 async function readList(library: Library, file: string, { column = [], headingRow, encoding }: Options) {
-	if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new Failure("usage", `There is no file ${file}.`);
-	const source = await openFileSource(file);
+	const source = await openNamedFile(file);
 	const sheet = readSheet(await readCsvBytes(source).finally(source.close), encoding);
 	const recalled = await recallLayout(library.storage, sheet, { keepEncoding: encoding !== undefined });
 	const last = headingRow === undefined || headingRow === recalled?.layout.headingRow ? recalled : undefined;
@@ -113,5 +111,7 @@ export function addImportCsvCommand(program: Command): void {
 		.addOption(new Option("--encoding <NAME>", "the text's encoding").choices(Object.keys(ENCODINGS)))
 		.option("--dry-run", "list every change and its choices, and import nothing")
 		.option("--choose <ID>", "overrule a change, as --dry-run offers", (id, ids: string[] = []) => [...ids, id])
-		.action((file: string, options: Options) => withLibrary(program, (library) => importCsv(library, file, options)));
+		.action((file: string, options: Options) =>
+			withLibrary(program, (library) => importCsv(library, file, options), { create: true }),
+		);
 }

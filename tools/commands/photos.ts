@@ -75,19 +75,25 @@ async function identifyAll(library: Library, picture: OpenPicture) {
 
 export function addPhotoCommands(program: Command): void {
 	const withMeasuredLibrary =
-		(describe: (library: Library, picture: OpenPicture, file: string) => Promise<object>) => (files: string[]) =>
-			withLibrary(program, async (library) => {
-				await measureWaitingPhotos(library, { open: async (path) => openPicture(await library.files.read(path)) });
-				const unread = await countWaitingPhotos(library);
-				if (unread > 0) console.error(`${counted(unread, "saved photo")} could not be read, and will not be compared.`);
-				await printEach(files, (picture, file) => describe(library, picture, file));
-			});
+		(describe: (library: Library, picture: OpenPicture, file: string) => Promise<object>, { create = false } = {}) =>
+		(files: string[]) =>
+			withLibrary(
+				program,
+				async (library) => {
+					await measureWaitingPhotos(library, { open: async (path) => openPicture(await library.files.read(path)) });
+					const unread = await countWaitingPhotos(library);
+					if (unread > 0)
+						console.error(`${counted(unread, "saved photo")} could not be read, and will not be compared.`);
+					await printEach(files, (picture, file) => describe(library, picture, file));
+				},
+				{ create },
+			);
 
 	program
 		.command("add")
 		.description("save a key for each photo, labelled with the file's name, and print its possible duplicates")
 		.argument("<photos...>", "photos of one key each")
-		.action(withMeasuredLibrary(add));
+		.action(withMeasuredLibrary(add, { create: true }));
 
 	program
 		.command("identify")

@@ -1,6 +1,6 @@
 import Sqlite from "better-sqlite3";
-import { Failure } from "@/core/failure";
 import type { Database, SqlValue } from "@/core/ports";
+import { libraryBusy } from "./library-folder";
 
 export function openDatabase(file: string): Database {
 	const sqlite = new Sqlite(file);
@@ -10,7 +10,7 @@ export function openDatabase(file: string): Database {
 	} catch (cause) {
 		sqlite.close();
 		if ((cause as { code?: string }).code !== "SQLITE_BUSY") throw cause;
-		throw new Failure("library-busy", "Another command is using this library.", { cause });
+		throw libraryBusy(cause);
 	}
 
 	// Under jest the addon's errors belong to another realm, where `instanceof Error` is false.

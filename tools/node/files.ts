@@ -1,5 +1,6 @@
 import * as fs from "node:fs";
 import { dirname, join } from "node:path";
+import { Failure } from "@/core/failure";
 import type { ByteSink, ByteSource, FileStore } from "@/core/ports";
 
 // Blocking calls: a command does one thing at a time, and they are several times faster for small files.
@@ -16,6 +17,14 @@ export async function openFileSource(file: string): Promise<ByteSource> {
 		},
 		close: async () => fs.closeSync(descriptor),
 	};
+}
+
+/** A file that the user named. */
+export async function openNamedFile(file: string): Promise<ByteSource> {
+	const refuse = (reason: string) => new Failure("usage", reason);
+	if (!fs.existsSync(file)) throw refuse(`There is no file ${file}.`);
+	if (!fs.statSync(file).isFile()) throw refuse(`${file} is not an ordinary file.`);
+	return openFileSource(file).catch((error) => Promise.reject(refuse(`${file} cannot be read (${error.code}).`)));
 }
 
 export async function openFileSink(file: string): Promise<ByteSink> {

@@ -2,10 +2,13 @@ import { randomUUID } from "node:crypto";
 import { readFile, rename, rm, writeFile } from "node:fs/promises";
 import { existsSync } from "node:fs";
 import { join } from "node:path";
-import type { LibraryParts } from "@/core/library/library";
+import type { Library, LibraryParts } from "@/core/library/library";
 import type { KeyValueStore } from "@/core/ports";
 import { openDatabase } from "./database";
 import { makeFolder, openFileStore } from "./files";
+import { DATABASE_NAME } from "./library-folder";
+
+export type FolderLibrary = Library & { folder: string };
 
 function openStorage(folder: string): KeyValueStore {
 	const fileOf = (name: string) => join(folder, `${name}.json`);
@@ -23,7 +26,7 @@ function openStorage(folder: string): KeyValueStore {
 export function libraryPartsIn(folder: string): LibraryParts {
 	makeFolder(folder);
 	return {
-		database: openDatabase(join(folder, "library.db")),
+		database: openDatabase(join(folder, DATABASE_NAME)),
 		files: openFileStore(folder),
 		storage: openStorage(folder),
 		now: () => new Date(),
