@@ -15,20 +15,20 @@ import { useStrays } from "@/hooks/useStrays";
 export default function Identify() {
 	const hasKeys = useHasKeys();
 	const strays = useStrays();
-	const { camera, cutOuts } = strays;
+	const { camera } = strays;
 	const [savedId, setSavedId] = useState<string>();
 	useSavedStray(setSavedId);
 	if (savedId && camera.progress !== null) setSavedId(undefined);
 
 	const { sighting } = camera;
 	if (sighting && sighting.keys.length > 1) return <SeveralStrays strays={strays} sighting={sighting} />;
-	if (sighting || cutOuts.size === 1) return <OneStray strays={strays} />;
+	if (sighting || strays.isOneReadKey) return <OneStray strays={strays} />;
 
 	return (
 		<Screen
 			title="Identify"
 			bare={hasKeys}
-			action={{ icon: "history", label: "Earlier scans", onPress: () => router.push("/earlier-scans") }}
+			action={{ icon: "format-list-bulleted", label: "Earlier scans", onPress: () => router.push("/earlier-scans") }}
 		>
 			{hasKeys && (
 				<LiveCamera shooting={camera}>

@@ -10,7 +10,10 @@ import {
 	matches,
 	openApp,
 	shown,
+	storedFiles,
 } from "./support/app";
+import { importKeys } from "./support/ready-library";
+import { doubleTap } from "./support/taps";
 import { expect, test } from "./support/test";
 
 test.beforeEach(({ page }) => openApp(page));
@@ -50,13 +53,31 @@ test("acceptance check 4: a new photo from the camera ranks its key first, at 80
 	await expect(heading(page, "Match found")).toBeVisible();
 	await expect(page.getByRole("img", { name: "The blade of Flat 2" }).locator("img")).toBeVisible();
 	await expectAccessible(page);
+});
 
-	await button(page, "This is it: Flat 2").click();
-	await button(page, "Add this photo to the key").click();
-	await expect(shown(page, "Photo added.")).toBeVisible();
-	await matches(page).first().click();
-	await expect(heading(page, "Flat 2")).toBeVisible();
+test("a stray's photo is added to its key once, changes no score, and can be taken back", async ({ page }) => {
+	await importKeys(page, [{ label: "Gate", photo: "k001-library" }]);
+	await identify(page, "k001-guided");
+	const line = await matches(page).getAttribute("aria-label");
+	const add = button(page, "Add this photo to the key");
+	await button(page, "This is it: Gate").click();
+	await add.click();
+	await button(page, "Undo").click();
+	await expect(shown(page, "Photo added")).toHaveCount(0);
+
+	await doubleTap(page, add, () => expect(shown(page, "Photo added.")).toBeVisible());
+	await expect(add).toHaveCount(0);
+	await expect(matches(page)).toHaveAccessibleName(line);
+	await matches(page).click();
 	await expect(shown(page, "1 of 2")).toBeVisible();
+});
+
+test("two weak candidates are no sure match, however close", async ({ page }) => {
+	const weak = (label, at) => ({ label, photo: "k001-library", scores: { stray: "k001-guided", at } });
+	await importKeys(page, [weak("Gate", 0.66), weak("Shed", 0.65)]);
+	await identify(page, "k001-guided");
+	await expect(matches(page)).toHaveCount(2);
+	await expect(heading(page, "No sure match")).toBeVisible();
 });
 
 test("a second photo of a saved key is a possible duplicate, and what will not fit is shown first", async ({
@@ -97,11 +118,15 @@ test("a dimple key is said to match by shape only, on the duplicates sheet and o
 	await expect(heading(page, "Match found")).toBeHidden();
 });
 
-test("a photo with no key says what to do, and Retake is one tap", async ({ page }) => {
-	await addKey(page, { label: "Gate", photos: ["k000-library"] });
-	await identify(page, "none-327");
-	await expect(page.getByRole("alert").first()).toContainText(/key|contrast/);
+test("a photo with no key says what to do, is searched where it is tapped, and Retake is one tap", async ({ page }) => {
+	await importKeys(page, [{ label: "Gate", photo: "k000-library" }]);
+	await identify(page, "none-328");
+	await expect(page.getByRole("alert")).toContainText("No key found. If there is one in the photo, tap it");
 	await expect(matches(page)).toHaveCount(0);
+	await expectAccessible(page);
+	await button(page, "Look for a key in the photo").click();
+	await expect(page.getByRole("alert")).toContainText("No key could be made out there");
 	await button(page, "Retake").click();
 	await expect(page.getByRole("switch", { name: "Torch" })).toBeVisible();
+	await expect.poll(() => storedFiles(page, "photos")).toHaveLength(1);
 });

@@ -3,9 +3,13 @@ import { createServer } from "node:http";
 import { buffer } from "node:stream/consumers";
 import sharp from "sharp";
 import { FINGERPRINT_VERSION } from "@/core/recognition/fingerprint";
-import { addKey, button, expectAccessible, heading, identify, matches, openApp, shown } from "./support/app";
-import { doubtfulPhoto } from "./support/doubtful-photo";
+import { encodeShape } from "@/core/recognition/shape";
+import { readStoredKey } from "@/core/recognition/read-key";
+import { fixtureJpeg } from "@/tests/support/photos";
+import { openPicture } from "@/tools/node/picture";
+import { button, choosePhoto, expectAccessible, heading, identify, matches, openApp, shown } from "./support/app";
 import { buyPlus } from "./support/plans";
+import { asShot, importKeys } from "./support/ready-library";
 import { expect, test as base } from "./support/test";
 
 const UNAVAILABLE = "Online analysis unavailable, showing on-device matches.";
@@ -41,9 +45,15 @@ async function ask(page, standIn) {
 /** Ends on the results for a photo of the shed's key, which the phone lists but is not sure of. */
 async function reachDoubt(page, { paid = true } = {}) {
 	await (paid ? buyPlus(page) : openApp(page));
-	await addKey(page, { label: "Shed padlock", code: "CODE-A12", tags: ["garden"], photos: ["k000-library"] });
-	await addKey(page, { label: "Office door", notes: "Top drawer", photos: ["k024-library"] });
-	await identify(page, await doubtfulPhoto("k000-library"));
+	const scores = { stray: "k000-guided", at: 0.67 };
+	await importKeys(page, [
+		{ label: "Shed padlock", code: "CODE-A12", tags: ["garden"], photo: "k000-library", scores },
+		{ label: "Office door", notes: "Top drawer", photo: "k094-library" },
+	]);
+	// A large camera photo with EXIF, most of which is table.
+	const margins = { left: 512, right: 512, top: 384, bottom: 384, extendWith: "copy" };
+	const shot = sharp(fixtureJpeg("k000-guided")).resize(2048).extend(margins);
+	await identify(page, await asShot(shot.withExif({ IFD0: { Artist: "Somebody" } })));
 	const onDevice = await listed(page);
 	expect(onDevice[0]).toMatch(/^Shed padlock, CODE-A12, [5-7]\d%$/);
 	return onDevice;
@@ -78,7 +88,7 @@ test("acceptance check 6: a service that takes 20 s is given up after 15 s", asy
 	expect(await listed(page)).toEqual(onDevice);
 });
 
-test("one small JPEG without EXIF and the fingerprints are sent, and only when asked", async ({ page, standIn }) => {
+test("the key's cut-out without EXIF and the fingerprints are sent, and only when asked", async ({ page, standIn }) => {
 	const posts = [];
 	page.on("request", (request) => request.method() !== "GET" && posts.push(request.url()));
 	await reachDoubt(page);
@@ -87,9 +97,9 @@ test("one small JPEG without EXIF and the fingerprints are sent, and only when a
 
 	expect([...form.keys()].sort()).toEqual(["fingerprints", "image", "version"]);
 	expect(form.get("version")).toBe(String(FINGERPRINT_VERSION));
-	const { format, width, exif, xmp, iptc } = await sharp(await form.get("image").arrayBuffer()).metadata();
-	expect({ format, width, exif, xmp, iptc }).toEqual({ format: "jpeg", width: 1024 });
-	const entry = { keyId: expect.stringMatching(/^[\da-f-]{36}$/), fingerprint: 256 };
+	const { format, width, height, exif, xmp, iptc } = await sharp(await form.get("image").arrayBuffer()).metadata();
+	expect({ format, edge: Math.max(width, height), exif, xmp, iptc }).toEqual({ format: "jpeg", edge: 1024 });
+	const entry = { keyId: expect.stringMatching(/^key-\d$/), fingerprint: 256 };
 	expect(sent.map((one) => ({ ...one, fingerprint: one.fingerprint.length }))).toEqual([entry, entry]);
 	expect(new Set(sent.map(({ keyId }) => keyId)).size).toBe(2);
 	expect(body.toString("latin1")).not.toMatch(/Shed padlock|CODE-A12|garden|Top drawer|Somebody|stray\.jpg/);
@@ -120,6 +130,46 @@ test("the real server's matches take the place of the phone's", async ({ page })
 	await offer(page).click();
 	await expect(shown(page, "Showing online matches.")).toBeVisible();
 	expect((await listed(page))[0]).toMatch(/^Shed padlock/);
+});
+
+test("online matches get the phone's checks, wording and comparison", async ({ page, standIn }) => {
+	await reachDoubt(page);
+	const { form, reply } = await ask(page, standIn);
+	const { shape } = await readStoredKey(await openPicture(new Uint8Array(await form.get("image").arrayBuffer())));
+	reply(200, { results: [{ keyId: "key-0", score: 0.95 }], shape: encodeShape(shape) });
+	await expect(heading(page, "Match found")).toBeVisible();
+	await expect(page.getByRole("img", { name: "The blade of Shed padlock" })).toBeVisible();
+	await expect(offer(page)).toHaveCount(0);
+});
+
+test("a high score online never names a key whose outline shows no cuts", async ({ page, standIn }) => {
+	await reachDoubt(page);
+	(await ask(page, standIn)).reply(200, { results: [{ keyId: "key-1", score: 0.95 }] });
+	await expect(matches(page)).toHaveAccessibleName("Office door, 95%");
+	await expect(heading(page, "Same shape").or(heading(page, "No sure match"))).toBeVisible();
+	await expect(page.getByRole("img", { name: "The blade of Office door" })).toBeVisible();
+});
+
+test("it is not offered for a key that is cut off", async ({ page }) => {
+	await buyPlus(page);
+	await importKeys(page, [{ label: "Shed padlock", photo: "k000-library" }]);
+	await identify(
+		page,
+		await asShot(sharp(fixtureJpeg("k000-library")).extract({ left: 0, top: 0, width: 760, height: 768 })),
+	);
+	await expect(shown(page, /^Cut off/)).toBeVisible();
+	await expect(offer(page)).toHaveCount(0);
+});
+
+test("of several keys, only the chosen one's cut-out is sent", async ({ page, standIn }) => {
+	await buyPlus(page);
+	await importKeys(page, [{ label: "Cellar", photo: "k090-library" }]);
+	await button(page, "Identify").click();
+	await choosePhoto(page, "group2-several");
+	await button(page, "Key 1 in the photo").click();
+	const { width, height } = await sharp(await (await ask(page, standIn)).form.get("image").arrayBuffer()).metadata();
+	// All of the shot would be sent at 1024 by 768.
+	expect(width * height).toBeLessThan(1024 * 768);
 });
 
 test("on the free plan the offer opens Plans", async ({ page }) => {

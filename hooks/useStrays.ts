@@ -9,6 +9,9 @@ import { useSighting } from "./useSighting";
 
 export type Strays = ReturnType<typeof useStrays>;
 
+/** Such a shot leaves nothing to tap, so it need not stay open. */
+const isOneReadKey = (keys: FoundKey[]) => keys.length === 1 && keys[0].reading.ok;
+
 /** The unknown keys of one shot, each cut out and, if it can be read, recorded as a scan. */
 export function useStrays() {
 	const library = useLibrary();
@@ -38,7 +41,7 @@ export function useStrays() {
 		}
 		if (staged.current.gone) release();
 		setCutOuts(made);
-		return keys.length === 1 && keys[0].reading.ok;
+		return isOneReadKey(keys);
 	});
 
 	/** Back to the camera. */
@@ -48,5 +51,5 @@ export function useStrays() {
 		release();
 	}
 
-	return { camera, cutOuts, finish };
+	return { camera, cutOuts, isOneReadKey: isOneReadKey([...cutOuts.keys()]), finish };
 }

@@ -13,12 +13,22 @@ interface Blade {
 	shape: KeyShape;
 }
 
+function findingOf({ outcome, differences }: ReturnType<typeof compareCuts>, bothShowCuts: boolean) {
+	if (outcome === "unclear" && bothShowCuts) return "Not every cut could be checked. Compare them by eye.";
+	if (outcome !== "different") return null;
+	return differences.length > 0
+		? `The cuts differ in ${counted(differences.length, "ringed place")}.`
+		: "The cuts differ.";
+}
+
 /** The unknown key's blade above a saved key's, in the same pose, with a ring on both wherever their cuts differ. */
 export function BladeComparison({ stray, saved, label }: { stray: Blade; saved: Blade; label: string }) {
 	const cuts = useMemo(() => compareCuts(stray.shape, saved.shape), [stray.shape, saved.shape]);
 	const differences = cuts.outcome === "different" ? cuts.differences : [];
+	const finding = findingOf(cuts, stray.shape.kind !== "uncut" && saved.shape.kind !== "uncut");
 	return (
 		<View style={styles.pair}>
+			{finding && <Words>{finding}</Words>}
 			<Words size="small" muted>
 				Your key above, the saved key below
 			</Words>
@@ -34,16 +44,6 @@ export function BladeComparison({ stray, saved, label }: { stray: Blade; saved: 
 				pose={saved.shape.pose}
 				marks={differences.map(({ onSaved }) => onSaved)}
 			/>
-			{cuts.outcome === "different" && (
-				<Words>
-					{differences.length > 0
-						? `The cuts differ in ${counted(differences.length, "ringed place")}.`
-						: "The cuts differ."}
-				</Words>
-			)}
-			{cuts.outcome === "unclear" && stray.shape.kind !== "uncut" && saved.shape.kind !== "uncut" && (
-				<Words>Not every cut could be checked. Compare them by eye.</Words>
-			)}
 		</View>
 	);
 }

@@ -25,7 +25,9 @@ export function StrayLine({ number, stray, onPress }: { number: number; stray: M
 	const [first, second] = results ? summaryOf(stray, results) : [];
 	return (
 		<Tap label={`Key ${number}: ${[first, second].filter(Boolean).join(". ")}`} onPress={onPress} style={styles.line}>
-			<Words size="row">{number}</Words>
+			<Words size="row" style={styles.number}>
+				{number}
+			</Words>
 			<View style={styles.text}>
 				<Words size="title" numberOfLines={2}>
 					{first}
@@ -41,6 +43,8 @@ export function StrayLine({ number, stray, onPress }: { number: number; stray: M
 }
 
 const styles = StyleSheet.create({
-	line: { flexDirection: "row", alignItems: "center", gap: 16 },
+	// As tall as its two lines, so that nothing moves under a finger while they load.
+	line: { flexDirection: "row", alignItems: "center", gap: 16, minHeight: 48 },
+	number: { minWidth: 20 },
 	text: { flex: 1 },
 });

@@ -59,7 +59,6 @@ export async function addScanToKey(library: Library, photo: Photo, keyId: string
 		sql.run("UPDATE identify_sessions SET added_photo_id = ? WHERE id = ?", [copyId, photo.id]),
 	);
 	await addPhotoToKey(library, keyId, photo, copyId);
-	await recordChoice(library, photo.id, keyId);
 	return copyId;
 }
 
@@ -83,7 +82,7 @@ export async function findKeysToPhotograph(library: Library, search: string, lim
 }
 
 export interface EarlierScan extends Pick<Photo, "id" | "path" | "createdAt"> {
-	/** The key that was confirmed, or else the one that scored best, if it is still in the library. */
+	/** The key that was confirmed or given the photo, or else the one that scored best, if it is still in the library. */
 	named: { card: KeyCard; score: number | null } | null;
 }
 
@@ -91,9 +90,12 @@ export interface EarlierScan extends Pick<Photo, "id" | "path" | "createdAt"> {
 export async function listScans(library: Library): Promise<EarlierScan[]> {
 	const rows = await library.read((sql) =>
 		sql.all<Omit<EarlierScan, "named"> & { keyId: string; score: number | null }>(
-			`SELECT id, path, created_at AS createdAt, coalesce(chosen_key_id, results ->> '$[0].keyId', '') AS keyId,
-				iif(chosen_key_id IS NULL, results ->> '$[0].score', NULL) AS score
-			FROM identify_sessions ORDER BY rowid DESC`,
+			`SELECT id, path, created_at AS createdAt, coalesce(confirmed, results ->> '$[0].keyId', '') AS keyId,
+				iif(confirmed IS NULL, results ->> '$[0].score', NULL) AS score
+			FROM (SELECT rowid AS number, *,
+				coalesce((SELECT key_id FROM photos WHERE photos.id = added_photo_id), chosen_key_id) AS confirmed
+				FROM identify_sessions)
+			ORDER BY number DESC`,
 		),
 	);
 	const named = new Map((await withCards(library, rows)).map(({ id, card, score }) => [id, { card, score }]));
