@@ -1,6 +1,8 @@
 import { readFileSync } from "node:fs";
 import { button, cards, chooseFile, expectAccessible, openApp, shown } from "./support/app";
+import { leaveAndReturn, turnOnLock, unlock } from "./support/lock";
 import { tapBuyPlus } from "./support/plans";
+import { doubleTap } from "./support/taps";
 import { expect, test } from "./support/test";
 
 const action = (page, name) => page.getByRole("button", { name: new RegExp(`^${name}`) });
@@ -46,20 +48,20 @@ async function importAndReturn(page) {
 
 test("columns, the heading row and the encoding are chosen on screen, and remembered", async ({ page }) => {
 	const inCodePage = (text) => Buffer.from(text, "latin1");
-	await chooseCsv(page, inCodePage("Room;Key;Hook;Colour\nAlfa;Beta;Gama;Delta\n1A;Dve\xf8e;3;K7\n"));
+	await chooseCsv(page, inCodePage("Room;Key;Hook;Colour\nAlfa;Beta;Gama;Delta\n1A;Dve\xf8e;130;K7\n"));
 	await expect(shown(page, "No column is the quantity, so every new key's count will be 1.")).toBeVisible();
 
 	await choose(page, "Headings: Row 1", "Row 2");
 	await choose(page, "Encoding: Western", "Central European.*Dveře");
 	await choose(page, "Alfa, such as 1A", "Label");
-	await choose(page, "Gama, such as 3", "Quantity");
-	await action(page, "Delta, such as K7: Code").click();
+	await choose(page, "Gama, such as 130", "Quantity");
+	await action(page, "Delta, such as K7").click();
 	await expectAccessible(page);
 	await page.getByRole("radio", { name: "Leave out" }).click();
 	await expect(shown(page, /^1A Dveře$/)).toBeVisible();
 	await expect(shown(page, /every new key's count/)).toHaveCount(0);
 	await importAndReturn(page);
-	await expect(button(page, "1A Dveře, 3 on hand")).toBeVisible();
+	await expect(button(page, "1A Dveře, 130 on hand")).toBeVisible();
 
 	await openApp(page);
 	await chooseCsv(page, inCodePage("Alfa;Gama;Beta;Delta\n2B;5;P\xf9da;K8\n"));
@@ -91,6 +93,22 @@ test("each change is listed and can be left out, and a look-alike becomes an upd
 	await expect(cards(page)).toHaveCount(2);
 	await expect(button(page, "Front door, 007, 1 on hand")).toBeVisible();
 	await expect(button(page, "Garden shed, S1, 2 on hand")).toBeVisible();
+});
+
+test("choices outlast a lock, and a double tap imports once", async ({ page }) => {
+	await turnOnLock(page);
+	await button(page, "Back").click();
+	await chooseCsv(page, "Door,Hook\nShed,7\n");
+	await choose(page, "Hook, such as 7", "Code");
+	await leaveAndReturn(page);
+	await unlock(page);
+	await button(page, "Backup & Import").click();
+	await action(page, "Import CSV.*Return to keys.csv").click();
+	await doubleTap(page, button(page, "Import"));
+	await expect(shown(page, "1 key added, 0 updated, 0 unchanged.")).toBeVisible();
+	await button(page, "Open Library").click();
+	await expect(cards(page)).toHaveCount(1);
+	await expect(button(page, "Shed, 7, 1 on hand")).toBeVisible();
 });
 
 test("a list that would pass 25 keys opens Plans, and imports after buying", async ({ page }) => {

@@ -4,6 +4,7 @@ import { warningsAbout } from "@/core/csv/wording";
 import { messageOf } from "@/core/failure";
 import { useCsvPlan } from "@/hooks/useCsvPlan";
 import { type CsvFile, toggleCsvChoice } from "@/stores/csv-import";
+import { AutomaticBackupNote } from "@/components/backup/AutomaticBackupNote";
 import { ChangeList } from "@/components/changes/ChangeList";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
@@ -41,6 +42,7 @@ export function CsvPreview({ file, message, onBack }: Props) {
 					<Words key={warning}>{warning}</Words>
 				))}
 				<FirstRows list={file.list} />
+				{plan && plan.updated.length > 0 && <AutomaticBackupNote />}
 				{lines.length > 0 && (
 					<Words size="title" role="heading">
 						Every change

@@ -1,3 +1,4 @@
+import { numberIn } from "./cells";
 import { type FieldName, LAST, type Meaning, meaningsOf } from "./headings";
 import { labelColumns } from "./label-columns";
 import { distinctIn, filled, FITS, LOOKS, mostly, numbersRows, type SampledColumn } from "./looks";
@@ -10,6 +11,8 @@ type Guesses = (FieldName | undefined)[];
 
 /** Puts a column behind any other that could feed the field. */
 const UNLIKELY = 2 * LAST;
+
+const FEW = 12;
 
 const BARE_NAME = /^(name|nom|nombre)\W*$/i;
 const GOES_WITH_A_NAME = /^(vorname|pr.nom|apellidos?|surname|department|dept)/i;
@@ -65,7 +68,6 @@ function rankOf({ field, rank, needs }: Meaning, { heading, cells }: SampledColu
 
 /** For columns with no heading, or one in words that are not known. */
 function guessFromValues(columns: SampledColumn[], uses: Guesses) {
-	// Under known headings, an unknown one over small numbers is as likely a floor or a hook as a count.
 	const isForeign = !columns.some(({ heading }, place) => uses[place] && !topicsOf(heading).includes(null));
 	const unknown = columns
 		.map(({ heading, cells }, place) => ({ heading, cells, place, values: filled(cells) }))
@@ -82,6 +84,8 @@ function guessFromValues(columns: SampledColumn[], uses: Guesses) {
 		take("code", (values, place) => place === 0 && LOOKS.codes(values));
 		take("quantity", LOOKS.counts);
 	}
+	// Floors and hooks have known headings, so a column of a few each is likeliest to count keys.
+	take("quantity", (values) => values.every((cell) => numberIn(cell) <= FEW) && !numbersRows(values));
 	if (!uses.includes("code")) take("label", () => true);
 }
 

@@ -4,8 +4,8 @@ import { csvFailure } from "./failure";
 
 /** Those on offer, by their WHATWG names. Beside Unicode, they are what spreadsheets save a plain "CSV" in. */
 export const ENCODINGS: Record<string, string> = {
-	"utf-8": "Unicode (UTF-8)",
-	"utf-16le": "Unicode (UTF-16)",
+	"utf-8": "UTF-8",
+	"utf-16le": "UTF-16",
 	"windows-1252": "Western",
 	macintosh: "Western (Mac)",
 	"windows-1250": "Central European",

@@ -36,10 +36,10 @@ export function meaningsOf(heading: string): Meaning[] {
 	if (own) return [means(own, 0)];
 	const topics = topicsOf(heading);
 	const doubt = topics.includes(null) ? DOUBT : 0;
-	return meaningsOfTopics(topics).map((meaning) => ({ ...meaning, rank: meaning.rank + doubt }));
+	return meaningsOfTopics(heading, topics).map((meaning) => ({ ...meaning, rank: meaning.rank + doubt }));
 }
 
-function meaningsOfTopics(topics: (Topic | null)[]): Meaning[] {
+function meaningsOfTopics(heading: string, topics: (Topic | null)[]): Meaning[] {
 	const has = (...some: Topic[]) => some.some((topic) => topics.includes(topic));
 	const isAbout = (...some: Topic[]) => topics.length > 0 && topics.every((topic) => topic && some.includes(topic));
 	const ofKey = has("key", "keys");
@@ -66,9 +66,9 @@ function meaningsOfTopics(topics: (Topic | null)[]): Meaning[] {
 		return [means("quantity", rank, "counts"), ...which];
 	}
 	if (has("other")) {
-		// "Keys in cabinet" counts, and "Hook/Key no." names.
-		const named = has("number", "code") ? [means("code", LAST, "codes")] : [];
-		return has("keys") ? [means("quantity", 5, "counts")] : ofKey ? named : [];
+		// "Keys in cabinet" and "Number in safe" count, and "Hook/Key no." names.
+		const named = has("number") ? [means("code", LAST, "codes")] : [];
+		return has("keys") || (numberFirst && /\b(in|on)\b/i.test(heading)) ? [means("quantity", 5, "counts")] : ofKey ? named : [];
 	}
 	// "Units" and "Pièces" are places only when they hold no counts.
 	if (has("pieces")) return [means("quantity", 4, "counts"), means("label", 6, "words")];

@@ -28,7 +28,8 @@ const WORDS = {
 		bloque portal`,
 	place: "location loc place where ort standort lage lieu emplacement localisation ubicación lugar localización",
 	count: `qty qnty quantity quant count copy copies amount many set duplicate cut pcs anzahl anz zahl menge stück stk exemplar
-		kopie quantité qté qt nb nbr nbre exemplaire jeu jeux double cantidad cant ctd copia ejemplar unidades uds juego`,
+		kopie quantité qté qt nb nbr nbre exemplaire jeu jeux double cantidad cant ctd copia ejemplar unidades uds juego
+		wieviel viele combien cuántas cuántos`,
 	onHand: `hand stock held have available avail remaining left balance counted current actual inventory bestand ist
 		vorhanden verfügbar vorrat gezählt dispo disponible restant existencia`,
 	total: "total tot sum gesamt summe insgesamt",
@@ -51,7 +52,8 @@ const WORDS = {
 	// What only a record of loans has.
 	receipt: `date time due signature signed sign initials phone tel telephone mobile email mail deposit datum zeit
 		unterschrift telefon kaution pfand heure émargement téléphone caution fecha hora firma teléfono fianza`,
-	other: `hook peg slot position pos row line lfd laufende cabinet box safe storage stored kept floor level status
+	other: `storey shelf drawer size length rank priority age grade week month day regal größe tiroir taille estante
+		hook peg slot position pos row line lfd laufende cabinet box safe storage stored kept floor level status
 		condition colour color cost price value fee brand make manufacturer supplier model keyway blank bitting pin alarm
 		post postcode zip account discount year checked haken platz fach kasten schrank aufbewahrung lager etage geschoss
 		stockwerk zustand farbe preis kosten hersteller anlage plz crochet armoire boîte rangement étage niveau état statut
