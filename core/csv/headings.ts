@@ -68,7 +68,11 @@ function meaningsOfTopics(heading: string, topics: (Topic | null)[]): Meaning[] 
 	if (has("other")) {
 		// "Keys in cabinet" and "Number in safe" count, and "Hook/Key no." names.
 		const named = has("number") ? [means("code", LAST, "codes")] : [];
-		return has("keys") || (numberFirst && /\b(in|on)\b/i.test(heading)) ? [means("quantity", 5, "counts")] : ofKey ? named : [];
+		return has("keys") || (numberFirst && /\b(in|on)\b/i.test(heading))
+			? [means("quantity", 5, "counts")]
+			: ofKey
+				? named
+				: [];
 	}
 	// "Units" and "Pièces" are places only when they hold no counts.
 	if (has("pieces")) return [means("quantity", 4, "counts"), means("label", 6, "words")];
