@@ -5,8 +5,7 @@ import { createTagResolver } from "@/core/library/tags";
 import { hashOf } from "@/core/recognition/fingerprint";
 import { matchKey } from "@/core/recognition/match-key";
 import { findIn, fixtureJpeg } from "@/tests/support/photos";
-import { button, chooseFile, shown } from "./app";
-import { expect } from "./test";
+import { finishImport, pickBackup } from "./backup";
 
 const DATE = "2027-01-06T09:00:00.000Z";
 
@@ -28,7 +27,7 @@ async function photoOf(id, name, scores) {
 }
 
 /**
- * From Library to Library: imports keys that are measured already, which is quicker than adding them. A key is its
+ * From an empty Library to Library: imports keys that are measured already, which is quicker than adding them. A key is its
  * fields, a fixture's name as `photo`, and perhaps `scores: { stray, at }`.
  */
 export async function importKeys(page, list) {
@@ -46,14 +45,11 @@ export async function importKeys(page, list) {
 		"manifest.json",
 		JSON.stringify({ schemaVersion: 1, createdAt: DATE, keyCount: keys.length, encrypted: false }),
 	);
-	zip.file(DATA_NAME, contentsToBytes({ keys, tags: resolver.created }));
+	zip.file(DATA_NAME, contentsToBytes({ keys, tags: resolver.created, deletions: new Map() }));
 	const buffer = await zip.generateAsync({ type: "nodebuffer" });
 
-	await button(page, "Backup & Import").click();
-	await chooseFile(page, "Import backup", { name: "keys.zip", mimeType: "application/zip", buffer });
-	await page.getByRole("button", { name: /^Merge/ }).click();
-	await expect(shown(page, /^Imported: /)).toBeVisible();
-	await button(page, "Back").click();
+	await pickBackup(page, { name: "keys.zip", mimeType: "application/zip", buffer });
+	await finishImport(page, "Import");
 }
 
 /** A fixture, changed by sharp, as `choosePhoto` takes it. */
