@@ -14,9 +14,10 @@ import { goBack } from "@/hooks/useSystemBack";
 import { useDrafts } from "@/stores/draft";
 
 export default function Capture() {
-	const { draft: editorsDraft } = useLocalSearchParams<{ draft?: string }>();
+	// `begun` is a new key's draft that already has its tags.
+	const { draft: editorsDraft, begun } = useLocalSearchParams<{ draft?: string; begun?: string }>();
 	const library = useLibrary();
-	const [id] = useState(() => editorsDraft ?? library.newId());
+	const [id] = useState(() => editorsDraft ?? begun ?? library.newId());
 	const photoCount = useDrafts((drafts) => drafts[id]?.photos.length ?? 0);
 	const { ensure, addPhoto, removePhoto, discard } = useDraftActions();
 	const [shot, setShot] = useState<MeasuredPhoto | null>(null);

@@ -1,6 +1,9 @@
 import { Redirect, useIsFocused, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { KeyEditor } from "@/components/editor/KeyEditor";
+import { Notice } from "@/components/ui/Notice";
+import { Screen } from "@/components/ui/Screen";
+import { keyGone } from "@/core/library/edit-keys";
 import { useDrafts } from "@/stores/draft";
 
 export default function Editor() {
@@ -9,6 +12,11 @@ export default function Editor() {
 	const inFront = useIsFocused();
 	// A link or a reload arrives with no draft. One that goes later was saved, and the editor is already leaving.
 	const [arrivedEmpty] = useState(!draft);
-	if (draft) return <KeyEditor draft={draft} />;
-	return arrivedEmpty && inFront ? <Redirect href="/" /> : null;
+	if (!draft) return arrivedEmpty && inFront ? <Redirect href="/" /> : null;
+	if (!draft.keyGone) return <KeyEditor draft={draft} />;
+	return (
+		<Screen title="Edit key">
+			<Notice message={keyGone().message} />
+		</Screen>
+	);
 }

@@ -9,10 +9,22 @@ const LETTERS_WITHOUT_MARKS: Record<string, string> = {
 	ς: "σ",
 };
 
-/** For search: no case, no accents. */
+// Joiners, direction marks, fillers and the like, which draw nothing.
+const INVISIBLE =
+	/[\u00ad\u034f\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufe00-\ufe0f\ufeff\uffa0]|[\udb40-\udb43][\udc00-\udfff]/g;
+
+/** Whether the text would show as nothing. */
+export const isBlank = (text: string) => !/[^\s\0-\x1f\x7f-\x9f]/.test(text.replace(INVISIBLE, ""));
+
+/** For search: no case, no accents, and one kind of quote, dash and space, whichever a keyboard chose. */
 export function fold(text: string): string {
 	return text
+		.replace(/[‘’‚‛ʼʻ′´`]/g, "'")
+		.replace(/[“”„‟«»″]/g, '"')
+		.replace(INVISIBLE, "")
 		.normalize("NFKD")
+		.replace(/[\u2010-\u2015\u2212]/g, "-")
+		.replace(/[ \t]+/g, " ")
 		.toLowerCase()
 		.replace(/[\u0300-\u036f]/g, "")
 		.replace(/[ßæœøđłıς]/g, (letter) => LETTERS_WITHOUT_MARKS[letter]);

@@ -75,7 +75,7 @@ test("acceptance check 2: a key with two photos is saved, found by its code and 
 	await expect(shown(page, "1 of 2")).toBeVisible();
 	await expectAccessible(page);
 	await button(page, "Next photo").click();
-	await expect.poll(() => loadedImages(page)).toEqual([1024]);
+	await expect.poll(async () => (await loadedImages(page))[0], "not the thumbnail").toBeGreaterThan(400);
 	expect(requests.filter((request) => request.method() !== "GET" || !request.url().includes(baseURL))).toEqual([]);
 });
 

@@ -11,8 +11,9 @@ export function useDraftActions() {
 	const library = useLibrary();
 	const release = (photos: Photo[]) => library.photoFiles.release(photos.map((photo) => photo.path));
 
-	function ensure(id: string) {
-		if (!useDrafts.getState()[id]) putDraft({ ...formOf({ id }), isNew: true, edited: false });
+	/** Begins a new key, unless it has been begun. */
+	function ensure(id: string, tags?: string[]) {
+		if (!useDrafts.getState()[id]) putDraft({ ...formOf({ id, tags }), saved: null, edited: false });
 	}
 
 	/** Begins a new key from these fields and copies of these photos, and gives its id. */
@@ -26,7 +27,7 @@ export function useDraftActions() {
 		}
 		const primaryPhotoId = photos[source.photos.findIndex(({ id }) => id === source.primaryPhotoId)]?.id ?? null;
 		const id = library.newId();
-		putDraft({ ...formOf({ ...source, id, photos, primaryPhotoId }), isNew: true, edited: true, copiedFrom });
+		putDraft({ ...formOf({ ...source, id, photos, primaryPhotoId }), saved: null, edited: true, copiedFrom });
 		return id;
 	}
 

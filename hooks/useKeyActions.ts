@@ -7,28 +7,38 @@ import { offerUndo } from "@/stores/undo";
 import { useActionOnKey } from "./useActionOnKey";
 import { editorOf, useDraftActions } from "./useDraftActions";
 import { useLibrary } from "./useLibrary";
+import { usePlan } from "./usePlan";
 import { goBack } from "./useSystemBack";
 
 /** What Key Detail can do to its key. */
 export function useKeyActions(keyId: string) {
 	const library = useLibrary();
-	const { beginCopy } = useDraftActions();
+	const { beginCopy, ensure } = useDraftActions();
+	const { keyLimit } = usePlan();
 	const { run, error } = useActionOnKey(keyId);
 
 	function edit(key: KeyDetails) {
-		if (!useDrafts.getState()[key.id]?.edited) putDraft({ ...formOf(draftOfKey(key)), isNew: false, edited: false });
+		const saved = draftOfKey(key);
+		if (!useDrafts.getState()[key.id]?.edited) putDraft({ ...formOf(saved), saved, edited: false });
 		router.push(editorOf(key.id));
 	}
 
 	const duplicate = (key: KeyDetails) =>
 		run(async () => router.push(editorOf(await beginCopy(draftOfKey(key), key.id))));
 
+	function addAnother(tags: string[]) {
+		const begun = library.newId();
+		ensure(begun, tags);
+		router.replace({ pathname: "/capture", params: { begun } });
+	}
+
 	async function remove({ id, label }: KeyDetails) {
-		await deleteKey(library, id);
+		const heldBefore = await deleteKey(library, id);
 		goBack();
 		offerUndo(
 			`Deleted ${label}`,
-			() => undoDelete(library, id),
+			// A library that was over the limit already may go back to what it held.
+			() => undoDelete(library, id, Math.max(keyLimit, heldBefore)),
 			() => finishDelete(library, id),
 		);
 	}
@@ -37,6 +47,7 @@ export function useKeyActions(keyId: string) {
 		error,
 		edit,
 		duplicate,
+		addAnother,
 		remove: (key: KeyDetails) => run(() => remove(key)),
 	};
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
-import { findCards, findTagsInUse, hasKeys } from "@/core/library/browse";
+import { findCards, findTagsInUse, hasKeys, type KeyFilter } from "@/core/library/browse";
 import { useFilter } from "@/stores/filter";
+import { usePreferences } from "@/stores/preferences";
 import { useLibraryQuery } from "./useLibrary";
 
 const FIRST_CARDS = 40;
@@ -19,16 +20,21 @@ function useSettled(text: string) {
 	return settled;
 }
 
-/** The cards that the filter lets through: one screenful or so at first, twice as many each time the end is near. */
-export function useKeyGrid() {
-	const { search, tagIds, sort } = useFilter();
+/** The filter as Library applies it. */
+export function useAppliedFilter(): KeyFilter {
+	const { search, tagIds } = useFilter();
+	const sort = usePreferences((preferences) => preferences.sort);
 	const tags = useTagsInUse();
 	// A chosen tag can lose its last key, and its chip with it.
-	const filter = {
+	return {
 		search: useSettled(search),
 		sort,
-		tagIds: tagIds.filter((id) => tags?.some((tag) => tag.id === id)),
+		tagIds: tagIds.filter((id) => tags?.some((tag) => tag.id === id) ?? true),
 	};
+}
+
+/** The cards that the filter lets through: one screenful or so at first, twice as many each time the end is near. */
+export function useKeyGrid(filter: KeyFilter) {
 	const filterKey = JSON.stringify(filter);
 	const [grown, setGrown] = useState({ filterKey, limit: FIRST_CARDS });
 	const limit = grown.filterKey === filterKey ? grown.limit : FIRST_CARDS;

@@ -1,9 +1,12 @@
 import { create } from "zustand";
+import type { KeyDraft } from "@/core/library/edit-keys";
 import type { KeyForm } from "@/core/library/key-form";
 
 export interface Draft extends KeyForm {
-	/** Not in the library yet, so its first save is checked for duplicates. */
-	isNew: boolean;
+	/** The key as the library has it, so that only what differs from it is saved. Null for a new key. */
+	saved: KeyDraft | null;
+	/** Its key has been deleted. */
+	keyGone?: boolean;
 	/** The key that this is a copy of, which the check leaves out. */
 	copiedFrom?: string;
 	/** Holds something that leaving would lose. */

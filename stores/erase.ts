@@ -9,6 +9,7 @@ import { useOverruled } from "./backup-job";
 import { useDrafts } from "./draft";
 import { useFilter } from "./filter";
 import { endAllJobs } from "./job";
+import { useLastAdded } from "./last-added";
 import { lock } from "./lock";
 import { usePreferences } from "./preferences";
 import { queryClient } from "./queries";
@@ -23,6 +24,7 @@ export async function deleteAllData(library: Library): Promise<void> {
 	reset(useOverruled);
 	reset(useDrafts);
 	reset(useFilter);
+	reset(useLastAdded);
 	reset(useUndo);
 	reset(usePreferences);
 	await eraseEverything(library);

@@ -3,6 +3,7 @@ import { messageOf } from "@/core/failure";
 import { type Library, openLibrary } from "@/core/library/library";
 import { createQueue } from "@/core/queue";
 import { deviceLibraryParts } from "@/device/library";
+import { followKeysInDrafts } from "./follow-keys";
 import { refreshLibraryQueries } from "./queries";
 
 export const useOpenLibrary = create<{ library?: Library; error?: string }>(() => ({}));
@@ -15,6 +16,7 @@ export const openDeviceLibrary = () =>
 		try {
 			const library = await openLibrary(await deviceLibraryParts());
 			library.onKeysChanged(refreshLibraryQueries);
+			followKeysInDrafts(library);
 			useOpenLibrary.setState({ library }, true);
 		} catch (error) {
 			useOpenLibrary.setState({ error: messageOf(error) }, true);

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { logError, logged } from "@/core/error-log";
 import { messageOf } from "@/core/failure";
 
 const UNDO_MS = 5000;
@@ -14,10 +15,15 @@ export const useUndo = create<{ offers: Offer[] }>(() => ({ offers: [] }));
 export function offerUndo(message: string, undo: () => Promise<void>, finish: () => Promise<void>) {
 	const offer = {
 		message,
-		undo: () => settle(() => undo().catch((error) => offerUndo(messageOf(error), undo, finish))),
+		undo: () => settle(() => undo().catch(offerAgain)),
 	};
 	// What cannot be finished now is finished at the next start.
-	const timer = setTimeout(() => settle(() => finish().catch(() => undefined)), UNDO_MS);
+	const timer = setTimeout(() => settle(() => finish().catch(logged("finish after Undo lapsed"))), UNDO_MS);
+
+	function offerAgain(error: unknown) {
+		logError("undo", error);
+		offerUndo(messageOf(error), undo, finish);
+	}
 
 	function settle(outcome: () => void) {
 		const { offers } = useUndo.getState();

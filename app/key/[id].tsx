@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { Confirmation } from "@/components/ui/Confirmation";
+import { KeyActions } from "@/components/detail/KeyActions";
 import { KeyFacts } from "@/components/detail/KeyFacts";
 import { Notice } from "@/components/ui/Notice";
 import { PhotoCarousel } from "@/components/detail/PhotoCarousel";
 import { Screen } from "@/components/ui/Screen";
-import { TextAction } from "@/components/ui/TextAction";
 import { Words } from "@/components/ui/Words";
 import { messageOf } from "@/core/failure";
 import { findKey } from "@/core/library/browse";
@@ -17,7 +17,8 @@ import { useLibraryQuery } from "@/hooks/useLibrary";
 export default function KeyDetail() {
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const { data: key, error: loadError } = useLibraryQuery(["key", id], (library) => findKey(library, id));
-	const { error, edit, duplicate, remove } = useKeyActions(id);
+	const actions = useKeyActions(id);
+	const { error, remove } = actions;
 	const [deleting, setDeleting] = useState(false);
 
 	if (!key) {
@@ -47,14 +48,13 @@ export default function KeyDetail() {
 			title="Key"
 			action={{ icon: "delete", label: "Delete key", onPress: () => setDeleting(true) }}
 			pinned={error && <Notice message={error} />}
+			footer={<KeyActions details={key} actions={actions} />}
 		>
-			<PhotoCarousel entry={key} />
+			<PhotoCarousel key={key.primaryPhotoId} entry={key} />
 			<Words role="heading" size="row">
 				{key.label}
 			</Words>
-			<KeyFacts details={key} />
-			<TextAction onPress={() => edit(key)}>Edit</TextAction>
-			<TextAction onPress={() => duplicate(key)}>Duplicate</TextAction>
+			<KeyFacts key={key.id} details={key} />
 			<Words size="small" muted>{`Created ${momentOf(key.createdAt)}\nUpdated ${momentOf(key.updatedAt)}`}</Words>
 		</Screen>
 	);

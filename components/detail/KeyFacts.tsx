@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import type { KeyDetails } from "@/core/library/browse";
 import { copyText } from "@/device/clipboard";
 import { useAction } from "@/hooks/useAction";
@@ -19,7 +18,7 @@ export function KeyFacts({ details }: { details: KeyDetails }) {
 		<>
 			{code && (
 				<Fact name="Code">
-					<Row style={styles.apart}>
+					<Row apart>
 						<Words size="input">{code}</Words>
 						<TextAction size="title" onPress={() => run(() => copyText(code).then(() => setCopied(code)))}>
 							Copy code
@@ -44,7 +43,3 @@ export function KeyFacts({ details }: { details: KeyDetails }) {
 		</>
 	);
 }
-
-const styles = StyleSheet.create({
-	apart: { justifyContent: "space-between" },
-});

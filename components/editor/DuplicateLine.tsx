@@ -7,7 +7,13 @@ import { TextAction } from "@/components/ui/TextAction";
 import { SPACE } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
 
-export function DuplicateLine({ candidate, onMerge }: { candidate: DuplicateCandidate; onMerge(): void }) {
+interface Props {
+	candidate: DuplicateCandidate;
+	/** Offers Merge, under a line on what it would do. */
+	merge?: { outcome: string; start(): void } | false;
+}
+
+export function DuplicateLine({ candidate, merge }: Props) {
 	const { card, sameCode, likeness } = candidate;
 	const byPhoto = likeness?.shapeOnly ? SHAPE_ONLY : "The photos match.";
 	return (
@@ -16,10 +22,13 @@ export function DuplicateLine({ candidate, onMerge }: { candidate: DuplicateCand
 			<Words size="small">
 				{[sameCode && "Same code.", looksAlike(candidate) && byPhoto].filter(Boolean).join(" ")}
 			</Words>
+			{merge && <Words size="small">{merge.outcome}</Words>}
 			<Row>
-				<TextAction size="title" label={`Merge into ${card.label}`} onPress={onMerge}>
-					Merge
-				</TextAction>
+				{merge && (
+					<TextAction size="title" label={`Merge into ${card.label}`} onPress={merge.start}>
+						Merge
+					</TextAction>
+				)}
 				<TextAction size="title" label={`Open ${card.label}`} onPress={() => openKey(card.id)}>
 					Open
 				</TextAction>

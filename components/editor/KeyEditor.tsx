@@ -14,10 +14,11 @@ import { TagField } from "./TagField";
 
 export function KeyEditor({ draft }: { draft: Draft }) {
 	const { draft: key, errors } = readForm(draft);
+	const isNew = !draft.saved;
 	const saving = useSaveDraft(draft);
 	const { discard } = useDraftActions();
 	const [leaving, setLeaving] = useState(false);
-	const [labelVisited, setLabelVisited] = useState(!draft.isNew);
+	const [labelVisited, setLabelVisited] = useState(!isNew);
 	const codeInput = useRef<FieldInput>(null);
 	const quantityInput = useRef<FieldInput>(null);
 	const tagInput = useRef<FieldInput>(null);
@@ -34,25 +35,27 @@ export function KeyEditor({ draft }: { draft: Draft }) {
 		discard(draft.id);
 	}
 
+	const problem = errors.photos ?? saving.error;
 	const sheet = leaving ? (
 		<DiscardSheet draftId={draft.id} onStay={() => setLeaving(false)} />
 	) : (
-		saving.doubted && <DuplicatesSheet draft={saving.doubted} copiedFrom={draft.copiedFrom} saving={saving} />
+		saving.doubt && <DuplicatesSheet doubt={saving.doubt} mergeable={isNew} saving={saving} />
 	);
 
 	return (
 		<Screen
-			title={draft.isNew ? "New key" : "Edit key"}
+			title={isNew ? "New key" : "Edit key"}
 			onBack={leave}
 			action={key !== null && { icon: "check", label: "Save", onPress: () => saving.save(key) }}
 			sheet={sheet}
-			pinned={saving.error && !sheet && <Notice message={saving.error} />}
+			pinned={problem && !sheet && <Notice message={problem} />}
 		>
 			<Field
 				label="Label"
+				required
 				{...bind("label")}
 				error={labelVisited || draft.label ? errors.label : null}
-				autoFocus={draft.isNew}
+				autoFocus={isNew}
 				enterKeyHint="next"
 				submitBehavior="submit"
 				onBlur={() => setLabelVisited(true)}

@@ -15,10 +15,11 @@ export function KeyTile({ card }: { card: KeyCard }) {
 	return (
 		<Tap label={name} onPress={() => openKey(id)} style={styles.tile}>
 			<Thumbnail path={photoPath} />
-			<Words numberOfLines={2}>{label}</Words>
+			{/* Never cut short: labels and codes in a series differ only at the end. */}
+			<Words>{label}</Words>
 			<View style={styles.details}>
 				{code && (
-					<Words size="small" muted numberOfLines={1} style={styles.code}>
+					<Words size="small" muted style={styles.code}>
 						{code}
 					</Words>
 				)}

@@ -7,7 +7,8 @@ import { TextAction } from "@/components/ui/TextAction";
 export function UnsavedDrafts() {
 	return Object.values(useDrafts()).map(
 		(draft) =>
-			draft?.edited && (
+			draft?.edited &&
+			!draft.keyGone && (
 				<TextAction key={draft.id} size="title" note={draft.label} onPress={() => router.push(editorOf(draft.id))}>
 					Continue unsaved key
 				</TextAction>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { LIMITS } from "@/core/library/fields";
 import { useCount } from "@/hooks/useCount";
 import { IconAction } from "./IconAction";
@@ -23,7 +23,7 @@ export function CountStepper({ keyId, quantity, onStep }: Props) {
 	};
 	return (
 		<View>
-			<Row style={styles.apart}>
+			<Row apart>
 				<Words size="input" aria-live="polite" testID="quantity">
 					{count}
 				</Words>
@@ -37,7 +37,3 @@ export function CountStepper({ keyId, quantity, onStep }: Props) {
 		</View>
 	);
 }
-
-const styles = StyleSheet.create({
-	apart: { justifyContent: "space-between" },
-});

@@ -1,5 +1,5 @@
 import { type Ref, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { IconAction } from "./IconAction";
 import { Notice } from "./Notice";
 import { FONT, maxTextScale, SPACE, TEXT_SIZES, TOUCH_TARGET, useColors } from "./theme";
@@ -7,17 +7,21 @@ import { Words } from "./Words";
 
 export type FieldInput = TextInput;
 
+// A phone's field grows with its text, where a browser's has to be told to.
+const GROWING = Platform.select<object>({ web: { fieldSizing: "content" } });
+
 interface Props extends Omit<TextInputProps, "style"> {
 	label: string;
 	/** Shows the label inside the empty field instead of above it. */
 	labelInside?: boolean;
+	required?: boolean;
 	value: string;
 	onChangeText(text: string): void;
 	error?: string | null;
 	ref?: Ref<FieldInput>;
 }
 
-export function Field({ label, labelInside, error, onFocus, onBlur, ...props }: Props) {
+export function Field({ label, labelInside, required, error, onFocus, onBlur, ...props }: Props) {
 	const colors = useColors();
 	const [focused, setFocused] = useState(false);
 	const size = props.multiline ? "message" : "input";
@@ -25,12 +29,15 @@ export function Field({ label, labelInside, error, onFocus, onBlur, ...props }: 
 		<View style={styles.field}>
 			{!labelInside && (
 				<Words size="small" muted aria-hidden>
-					{label}
+					{required ? `${label} (required)` : label}
 				</Words>
 			)}
 			<View style={[styles.line, { borderColor: focused ? colors.ink : colors.muted }]}>
 				<TextInput
 					aria-label={label}
+					aria-required={required}
+					// It grows instead, and the screen scrolls.
+					scrollEnabled={false}
 					placeholder={labelInside ? label : undefined}
 					placeholderTextColor={colors.muted}
 					cursorColor={colors.ink}
@@ -44,7 +51,7 @@ export function Field({ label, labelInside, error, onFocus, onBlur, ...props }: 
 						setFocused(false);
 						onBlur?.(event);
 					}}
-					style={[styles.input, { color: colors.ink, fontSize: TEXT_SIZES[size] }]}
+					style={[styles.input, props.multiline && GROWING, { color: colors.ink, fontSize: TEXT_SIZES[size] }]}
 					{...props}
 				/>
 				{props.value !== "" && (

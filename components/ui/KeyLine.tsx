@@ -15,11 +15,9 @@ export function KeyLine({ card, score }: { card: KeyCard; score?: number }) {
 		<Tap label={name} onPress={() => openKey(card.id)} style={styles.line}>
 			<Thumbnail path={card.photoPath} size={76} />
 			<View aria-hidden style={styles.text}>
-				<Words size="title" numberOfLines={2}>
-					{card.label}
-				</Words>
+				<Words size="title">{card.label}</Words>
 				{card.code && (
-					<Words size="small" muted numberOfLines={1}>
+					<Words size="small" muted>
 						{card.code}
 					</Words>
 				)}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { goBack, useSystemBack } from "@/hooks/useSystemBack";
 import type { IconActionProps } from "./IconAction";
@@ -10,6 +10,7 @@ import { UndoBar } from "./UndoBar";
 
 interface Props {
 	title: string;
+	wholeTitle?: boolean;
 	/** Replaces what the chevron and Android's back button do; null hides the chevron. */
 	onBack?: (() => void) | null;
 	action?: IconActionProps | false;
@@ -24,22 +25,31 @@ interface Props {
 	children?: ReactNode;
 }
 
-export function Screen({ title, onBack, action, bare, pinned, footer, sheet, children }: Props) {
+export function Screen({ title, wholeTitle, onBack, action, bare, pinned, footer, sheet, children }: Props) {
 	const { ground } = useColors();
 	const covered = Boolean(sheet);
 	useSystemBack(covered ? null : onBack);
+	// Padding only makes room, and leaves a field of several lines under the iOS keyboard. Insets also scroll to the caret.
+	const insets = Platform.OS === "ios" && !bare && !footer && !covered;
 	return (
 		<SafeAreaView style={[styles.fill, { backgroundColor: ground }]}>
-			<KeyboardAvoidingView behavior="padding" style={styles.fill}>
+			<KeyboardAvoidingView behavior="padding" enabled={!insets} style={styles.fill}>
 				<View aria-hidden={covered} {...(covered && { inert: true })} style={styles.fill}>
-					<TopBar title={title} onBack={onBack === null ? undefined : (onBack ?? goBack)} action={action} />
+					<TopBar
+						title={title}
+						wholeTitle={wholeTitle}
+						onBack={onBack === null ? undefined : (onBack ?? goBack)}
+						action={action}
+					/>
 					{pinned ? <View style={styles.pinned}>{pinned}</View> : null}
 					{bare ? (
 						<View style={styles.fill}>{children}</View>
 					) : (
-						<Scroller contentContainerStyle={styles.content}>{children}</Scroller>
+						<Scroller automaticallyAdjustKeyboardInsets={insets} contentContainerStyle={styles.content}>
+							{children}
+						</Scroller>
 					)}
-					<UndoBar />
+					{!covered && <UndoBar />}
 					{footer}
 				</View>
 				{sheet}

@@ -5,6 +5,7 @@ import { Scroller } from "./Scroller";
 import { Tap } from "./Tap";
 import { SPACE, useColors } from "./theme";
 import { TopBar } from "./TopBar";
+import { UndoBar } from "./UndoBar";
 
 interface Props {
 	title: string;
@@ -34,6 +35,7 @@ export function Sheet({ title, onClose, children }: Props) {
 			>
 				<TopBar title={title} action={{ icon: "close", label: "Close", onPress: onClose }} />
 				<Scroller contentContainerStyle={styles.content}>{children}</Scroller>
+				<UndoBar />
 			</View>
 		</View>
 	);

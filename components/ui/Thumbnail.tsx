@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { StoredPhoto } from "./StoredPhoto";
 import { useColors } from "./theme";
 
-/** A square; without a size it fills the width. */
+/** The whole of a photo, in a frame shaped like a key's cut-out. Without a size it fills its place. */
 export function Thumbnail({ path, size }: { path: string | null; size?: number }) {
 	const { muted } = useColors();
 	return (
 		<View
 			aria-hidden
-			style={[styles.square, { width: size ?? "100%" }, !path && { borderWidth: 1, borderColor: muted }]}
+			style={[styles.frame, { width: size ?? "100%" }, !path && { borderWidth: 1, borderColor: muted }]}
 		>
 			{path ? (
 				<StoredPhoto thumbnail path={path} contentFit="contain" style={StyleSheet.absoluteFill} />
@@ -21,5 +21,5 @@ export function Thumbnail({ path, size }: { path: string | null; size?: number }
 }
 
 const styles = StyleSheet.create({
-	square: { aspectRatio: 1, alignItems: "center", justifyContent: "center" },
+	frame: { aspectRatio: 4 / 3, alignItems: "center", justifyContent: "center" },
 });

@@ -1,4 +1,4 @@
-import type { SqlValue } from "@/core/ports";
+import type { Sql, SqlValue } from "@/core/ports";
 import { fold, naturalKey } from "@/core/text";
 import { LIST } from "./connection";
 import type { KeyDraft } from "./edit-keys";
@@ -27,8 +27,9 @@ const CARD_COLUMNS = `id, label, code, quantity, coalesce(
 	(SELECT path FROM photos WHERE key_id = keys.id ORDER BY position LIMIT 1)
 ) AS photoPath`;
 
-/** The first `limit` keys that the filter lets through, or all of them. */
-export function findCards(library: Library, filter: KeyFilter, limit = -1): Promise<KeyCard[]> {
+const HAS_NO_PHOTO = "NOT EXISTS (SELECT 1 FROM photos WHERE key_id = keys.id)";
+
+function whereOf(filter: KeyFilter) {
 	const conditions = ["deleted_at IS NULL"];
 	const values: SqlValue[] = [];
 	const search = fold(filter.search).trim();
@@ -41,14 +42,39 @@ export function findCards(library: Library, filter: KeyFilter, limit = -1): Prom
 		conditions.push("EXISTS (SELECT 1 FROM key_tags WHERE key_id = keys.id AND tag_id = ?)");
 		values.push(tagId);
 	}
+	return { where: conditions.join(" AND "), values };
+}
+
+function selectCards(library: Library, filter: KeyFilter, also: string, limit: number): Promise<KeyCard[]> {
+	const { where, values } = whereOf(filter);
 	return library.read((sql) =>
 		sql.all<KeyCard>(
-			`SELECT ${CARD_COLUMNS} FROM keys WHERE ${conditions.join(" AND ")}
-			ORDER BY ${ORDERS[filter.sort]} LIMIT ?`,
+			`SELECT ${CARD_COLUMNS} FROM keys WHERE ${where} AND ${also} ORDER BY ${ORDERS[filter.sort]} LIMIT ?`,
 			[...values, limit],
 		),
 	);
 }
+
+/** The first `limit` keys that the filter lets through, or all of them. */
+export const findCards = (library: Library, filter: KeyFilter, limit = -1) =>
+	selectCards(library, filter, "true", limit);
+
+/** All the keys, those that the filter lets through, and those of them that have no photo. */
+export async function countCards(library: Library, filter: KeyFilter) {
+	const { where, values } = whereOf(filter);
+	const [counts] = await library.read((sql) =>
+		sql.all<{ all: number; shown: number; withoutPhoto: number }>(
+			`SELECT (SELECT count(*) FROM keys WHERE deleted_at IS NULL) AS "all", count(*) AS shown,
+				count(*) FILTER (WHERE ${HAS_NO_PHOTO}) AS withoutPhoto
+			FROM keys WHERE ${where}`,
+			values,
+		),
+	);
+	return counts;
+}
+
+export const findCardsWithoutPhoto = (library: Library, filter: KeyFilter) =>
+	selectCards(library, filter, HAS_NO_PHOTO, -1);
 
 /** Gives each item the card of its key, and drops those whose key is not in the library. */
 export async function withCards<Item extends { keyId: string }>(library: Library, items: Item[]) {
@@ -64,14 +90,18 @@ export async function withCards<Item extends { keyId: string }>(library: Library
 	});
 }
 
-export function findKey(library: Library, id: string): Promise<KeyDetails | null> {
-	return library.read(async (sql) => {
-		const [entry] = await readEntries(sql, [id]);
-		return entry ? { ...entry, tags: tagFinder(await readTags(sql))(entry.tagIds) } : null;
-	});
+export async function readDetails(sql: Sql, id: string): Promise<KeyDetails | null> {
+	const [entry] = await readEntries(sql, [id]);
+	return entry ? { ...entry, tags: tagFinder(await readTags(sql))(entry.tagIds) } : null;
 }
 
+export const findKey = (library: Library, id: string) => library.read((sql) => readDetails(sql, id));
+
 export const draftOfKey = (key: KeyDetails): KeyDraft => ({ ...key, tags: key.tags.map((tag) => tag.name) });
+
+/** Gone for good, where a key that was only just deleted can still be brought back. */
+export const isErased = (library: Library, id: string) =>
+	library.read(async (sql) => (await sql.all("SELECT 1 FROM keys WHERE id = ?", [id])).length === 0);
 
 export const hasKeys = (library: Library) =>
 	library.read(async (sql) => (await sql.all("SELECT 1 FROM keys WHERE deleted_at IS NULL LIMIT 1")).length > 0);

@@ -7,13 +7,16 @@ export interface Transaction extends Sql {
 	changedKeyIds: Set<string>;
 }
 
+/** A script, or code for what SQL cannot work out. */
+export type Migration = string | ((sql: Sql) => Promise<void>);
+
 export type Connection = Awaited<ReturnType<typeof connect>>;
 
 /**
  * Migrates the database and guards its one connection. Reads queue with writes, so none sees half a transaction;
  * it follows that work inside `read` or `write` must not call either again.
  */
-export async function connect(database: Database, migrations: string[]) {
+export async function connect(database: Database, migrations: Migration[]) {
 	const inTurn = createQueue();
 	const listeners = new Set<(keyIds: Set<string>) => void>();
 
@@ -48,7 +51,11 @@ export async function connect(database: Database, migrations: string[]) {
 		throw new Failure("newer-library", "This library was saved by a newer version. Update the app to open it.");
 	}
 	for (let next = version; next < migrations.length; next++) {
-		await write((sql) => sql.exec(`${migrations[next]}; PRAGMA user_version = ${next + 1}`));
+		const migration = migrations[next];
+		await write(async (sql) => {
+			await (typeof migration === "string" ? sql.exec(migration) : migration(sql));
+			await sql.exec(`PRAGMA user_version = ${next + 1}`);
+		});
 	}
 
 	return { read, write, onKeysChanged, close: () => inTurn(() => database.close()) };

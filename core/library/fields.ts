@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { caseless } from "@/core/text";
+import { caseless, isBlank } from "@/core/text";
 
 export const LIMITS = { label: 60, code: 30, quantity: 999, tag: 24, notes: 500, photos: 4 } as const;
 
@@ -22,15 +22,17 @@ const optionalTextUpTo = (name: string, limit: number) =>
 		z.transform((text) => text || null),
 	);
 
+const NO_LABEL = "Enter a label.";
+const NO_TAG_NAME = "A tag needs a name.";
 const QUANTITY_RULE = `Quantity must be a whole number from 0 to ${LIMITS.quantity}.`;
 
 /** Each field's rule, shared by the editor, CSV files and backups. */
 export const fieldRules = {
-	label: textUpTo("A label", LIMITS.label).check(z.minLength(1, "Enter a label.")),
+	label: textUpTo("A label", LIMITS.label).check(z.minLength(1, NO_LABEL)),
 	code: optionalTextUpTo("A code", LIMITS.code),
 	quantity: z.int(QUANTITY_RULE).check(z.gte(0, QUANTITY_RULE), z.lte(LIMITS.quantity, QUANTITY_RULE)),
 	notes: optionalTextUpTo("Notes", LIMITS.notes),
-	tagName: textUpTo("A tag", LIMITS.tag).check(z.minLength(1, "A tag needs a name.")),
+	tagName: textUpTo("A tag", LIMITS.tag).check(z.minLength(1, NO_TAG_NAME)),
 };
 
 export function distinctTagNames(names: string[]): string[] {
@@ -39,11 +41,16 @@ export function distinctTagNames(names: string[]): string[] {
 	return [...firstSpellings.values()];
 }
 
+const showsSomething = (message: string) => z.refine<string>((text) => !isBlank(text), message);
+
+export const newTagRule = fieldRules.tagName.check(showsSomething(NO_TAG_NAME));
+
+/** A key as it may be entered. It asks more than `fieldRules`, by which an older backup must still open. */
 export const keyFieldsRule = z.object({
-	label: fieldRules.label,
+	label: fieldRules.label.check(showsSomething(NO_LABEL)),
 	code: fieldRules.code,
 	quantity: fieldRules.quantity,
-	tags: z.pipe(z.array(fieldRules.tagName), z.transform(distinctTagNames)),
+	tags: z.pipe(z.array(newTagRule), z.transform(distinctTagNames)),
 	notes: fieldRules.notes,
 });
 

@@ -1,5 +1,6 @@
+import { caseless } from "@/core/text";
 import type { KeyDraft } from "./edit-keys";
-import { type KeyFields, keyFieldsRule } from "./fields";
+import { type KeyFields, keyFieldsRule, LIMITS } from "./fields";
 import type { Photo } from "./model";
 
 /** A key as it is being typed. */
@@ -16,7 +17,7 @@ export interface KeyForm {
 	primaryPhotoId: string | null;
 }
 
-type FormErrors = Partial<Record<keyof KeyFields, string>>;
+type FormErrors = Partial<Record<keyof KeyFields | "photos", string>>;
 
 export function formOf({
 	id,
@@ -37,11 +38,20 @@ export function formOf({
 	};
 }
 
+/** Adds a tag. One that is there already takes the new spelling, which is how its capitals are corrected. */
+export function withTag(tags: string[], typed: string): string[] {
+	const name = typed.trim();
+	const place = tags.findIndex((other) => caseless(other) === caseless(name));
+	return place < 0 ? [...tags, name] : tags.map((other, index) => (index === place ? name : other));
+}
+
+export const tagsOf = ({ tags, nextTag }: KeyForm) => (nextTag.trim() ? withTag(tags, nextTag) : tags);
+
 export function readForm(form: KeyForm): { draft: KeyDraft | null; errors: FormErrors } {
 	const checked = keyFieldsRule.safeParse({
 		...form,
 		quantity: /^\s*\d+\s*$/.test(form.quantity) ? Number(form.quantity) : NaN,
-		tags: form.nextTag.trim() ? [...form.tags, form.nextTag] : form.tags,
+		tags: tagsOf(form),
 	});
 	if (!checked.success) {
 		return {
@@ -50,5 +60,8 @@ export function readForm(form: KeyForm): { draft: KeyDraft | null; errors: FormE
 		};
 	}
 	const { id, photos, primaryPhotoId } = form;
+	// The key may have gained photos while its draft waited.
+	const extra = photos.length - LIMITS.photos;
+	if (extra > 0) return { draft: null, errors: { photos: `A key holds ${LIMITS.photos} photos. Remove ${extra}.` } };
 	return { draft: { ...checked.data, id, photos, primaryPhotoId }, errors: {} };
 }

@@ -1,11 +1,19 @@
 import { caseless, counted } from "@/core/text";
 import type { KeyDraft } from "./edit-keys";
-import { distinctTagNames, lengthOf, LIMITS } from "./fields";
+import { distinctTagNames, lengthOf, LIMITS, withinCount } from "./fields";
 
 interface DraftMerge {
 	merged: KeyDraft;
 	/** What will not fit, a sentence each, to show before the merge. */
 	losses: string[];
+}
+
+type Counted = Pick<KeyDraft, "label" | "quantity">;
+
+/** What every merge does, to be read before it is chosen. */
+export function mergeOutcome(saved: Counted, draft: Counted): string {
+	const count = `Merging adds ${draft.quantity} to its ${saved.quantity}, making ${withinCount(saved.quantity + draft.quantity)}.`;
+	return draft.label === saved.label ? count : `${count} Its label stays; "${draft.label}" is not kept.`;
 }
 
 /** Folds a new key into the saved one that it repeats. */
@@ -38,7 +46,7 @@ export function mergeDraft(saved: KeyDraft, draft: KeyDraft): DraftMerge {
 		id: saved.id,
 		label: saved.label,
 		code: saved.code ?? draft.code,
-		quantity: Math.min(total, LIMITS.quantity),
+		quantity: withinCount(total),
 		tags: distinctTagNames([...saved.tags, ...draft.tags]),
 		notes: characters.slice(0, LIMITS.notes).join("") || null,
 		photos: photos.slice(0, LIMITS.photos),

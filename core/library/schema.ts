@@ -1,3 +1,5 @@
+import { remakeSearchColumns } from "./search-columns";
+
 // One script for each version of the database. A released script never changes: add another.
 export const MIGRATIONS = [
 	`
@@ -99,4 +101,5 @@ export const MIGRATIONS = [
 	CREATE TRIGGER backup_frees_file AFTER DELETE ON automatic_backups
 		BEGIN INSERT OR IGNORE INTO loose_files VALUES (OLD.path); END;
 	`,
+	remakeSearchColumns,
 ];

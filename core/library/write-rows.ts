@@ -1,10 +1,11 @@
-import { caseless, fold, naturalKey } from "@/core/text";
+import { caseless, fold } from "@/core/text";
 import { insertRows, LIST, type Transaction } from "./connection";
 import { type DatedEntry, type DatedKey, type DatedTag, type Deletions, PARTS } from "./copy";
 import { dateEdits } from "./date-edits";
 import { type Key, type KeyEntry, type Measurement, nextUpdatedAt, type Tag } from "./model";
 import { readPendingDeletions, readTagDates } from "./read-copy";
 import { fingerprintToBytes } from "./fingerprint-bytes";
+import { searchColumnsOf } from "./search-columns";
 
 const KEY_COLUMNS = [
 	"label",
@@ -36,8 +37,7 @@ async function storeKeys(sql: Transaction, keys: DatedKey[]) {
 			key.primaryPhotoId,
 			key.createdAt,
 			key.updatedAt,
-			naturalKey(key.label),
-			fold(`${key.label}\n${key.code ?? ""}`),
+			...searchColumnsOf(key),
 			key.code && caseless(key.code),
 			PARTS.every((part) => key.changedAt[part] === key.updatedAt) ? null : JSON.stringify(key.changedAt),
 			key.arrangement && JSON.stringify(key.arrangement),

@@ -82,3 +82,18 @@ export const storedFiles = (page, folder) =>
 		}
 		return names;
 	}, folder);
+
+/** From Library to Library, with keys from CSV rows of "label,code,quantity,tags,notes". Past 25 it takes a plan. */
+export async function importKeys(page, rows) {
+	const buffer = Buffer.from(["label,code,quantity,tags,notes", ...rows].join("\n"));
+	await button(page, "Backup & Import").click();
+	await chooseFile(page, "Import CSV", { name: "keys.csv", mimeType: "text/csv", buffer });
+	await button(page, "Import").click();
+	await button(page, "Open Library").click();
+}
+
+/** Taps the shutter once the fake camera has a picture. */
+export async function takePhoto(page) {
+	await expect.poll(() => page.locator("video").evaluate((video) => video.readyState)).toBe(4);
+	await button(page, "Take photo").click();
+}

@@ -5,11 +5,11 @@ async function centreOf(control) {
 }
 
 /**
- * Two taps at one place, the second a little off and only once `between` has let the screen change under the finger.
+ * Two taps on a control or a point, the second a little off and only once `between` has seen the screen change.
  * The guard's timer is held meanwhile, so that a slow machine cannot turn them into two deliberate taps.
  */
 export async function doubleTap(page, control, between = async () => undefined) {
-	const { x, y } = await centreOf(control);
+	const { x, y } = "x" in control ? control : await centreOf(control);
 	await page.evaluate(() => {
 		const start = window.setTimeout;
 		const held = [];

@@ -1,9 +1,9 @@
 import fc from "fast-check";
-import { findCards, findTagsInUse } from "@/core/library/browse";
+import { countCards, findCards, findCardsWithoutPhoto, findTagsInUse } from "@/core/library/browse";
 import { deleteKey } from "@/core/library/edit-keys";
 import { formOf, readForm } from "@/core/library/key-form";
 import { naturalKey } from "@/core/text";
-import { addKey, openTestLibrary } from "@/tests/support/library";
+import { addKey, openTestLibrary, stagePhoto } from "@/tests/support/library";
 
 let library;
 const labels = async (filter) =>
@@ -42,6 +42,35 @@ test("keys sort by name, by latest change or by count", async () => {
 	expect(await labels({ sort: "quantity" })).toEqual(["Straße", "Flat 10", "flat 2"]);
 });
 
+test.each([
+	["Mum’s", "mum's"],
+	["Mum's", "mum’s"],
+	["Mum´s", "MUM'S"],
+	["“Old” gate", '"old"'],
+	["Flats 1–4", "1-4"],
+	["Flat\u00a0 9", "flat 9"],
+	["Garten\u00adtor", "gartentor"],
+])("%j is found by %j, as a label and as a tag", async (text, search) => {
+	const own = await openTestLibrary();
+	await addKey(own, { label: text });
+	await addKey(own, { tags: [text] });
+	await addKey(own);
+	expect(await findCards(own, { search, tagIds: [], sort: "name" })).toHaveLength(2);
+});
+
+test("equal labels sort by code, and keys with no photo are counted and listed within the filter", async () => {
+	const own = await openTestLibrary();
+	for (const code of ["A10", "A9", null, "a2"]) await addKey(own, { label: "Door", code });
+	await addKey(own, { label: "Door 1", code: "A1", photos: [await stagePhoto(own, new Uint8Array(1))] });
+	await addKey(own, { label: "Gate" });
+	for (const sort of ["name", "quantity"]) {
+		const filter = { search: "door", tagIds: [], sort };
+		expect((await findCards(own, filter)).map((card) => card.code)).toEqual([null, "a2", "A9", "A10", "A1"]);
+		expect((await findCardsWithoutPhoto(own, filter)).map((card) => card.code)).toEqual([null, "a2", "A9", "A10"]);
+		expect(await countCards(own, filter)).toEqual({ all: 6, shown: 5, withoutPhoto: 4 });
+	}
+});
+
 test("numbers sort by value, with or without leading zeros", () => {
 	const keyOf = (number, width) => naturalKey(`Flat ${String(number).padStart(width, "0")}b`);
 	fc.assert(
@@ -51,7 +80,8 @@ test("numbers sort by value, with or without leading zeros", () => {
 });
 
 test.each([
-	[{ label: "  " }, "label"],
+	...["  ", "\u200b", "\u2060 \u00ad", "\u3164", "\u2800", "\u{e0020}", "\x07"].map((label) => [{ label }, "label"]),
+	[{ nextTag: "\u200b" }, "tags"],
 	[{ label: "x".repeat(61) }, "label"],
 	[{ code: "x".repeat(31) }, "code"],
 	[{ notes: "x".repeat(501) }, "notes"],
