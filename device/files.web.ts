@@ -1,4 +1,5 @@
 import type { ByteSink, ByteSource, FileStore } from "@/core/ports";
+import { withReadAhead } from "@/core/read-ahead";
 
 // The browser's private file system, beside SQLite's own folder there.
 
@@ -50,11 +51,11 @@ export async function fileUri(path: string): Promise<string> {
 }
 
 export async function openFileSource(file: Blob): Promise<ByteSource> {
-	return {
+	return withReadAhead({
 		size: file.size,
 		read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
 		close: async () => undefined,
-	};
+	});
 }
 
 async function openSink(path: string): Promise<ByteSink> {

@@ -37,9 +37,11 @@ export function BackupPreview({ preview, answer }: { preview: ImportPreview; ans
 		);
 	}
 
+	const verb = libraryIsEmpty ? "Import" : "Merge";
+	const overruled = chosen.size > 0 ? `${counted(chosen.size, "line")} overruled` : undefined;
 	const footer = (
 		<Row style={[styles.footer, { borderColor: ink }]}>
-			<TextAction onPress={() => answer({ mode: "merge", chosen })}>{libraryIsEmpty ? "Import" : "Merge"}</TextAction>
+			<TextAction note={overruled} onPress={() => answer({ mode: "merge", chosen })}>{verb}</TextAction>
 			{!libraryIsEmpty && canReplace && (
 				<TextAction size="title" onPress={() => setReplacing(true)}>
 					Replace library
@@ -47,7 +49,6 @@ export function BackupPreview({ preview, answer }: { preview: ImportPreview; ans
 			)}
 		</Row>
 	);
-	const overruled = chosen.size > 0 ? ` You have overruled ${counted(chosen.size, "line")}.` : "";
 	return (
 		<Screen title="Import backup" onBack={backupJob.cancel} bare footer={footer}>
 			<ChangeList changes={merge.changes} chosen={chosen} onToggle={toggle}>
@@ -56,7 +57,7 @@ export function BackupPreview({ preview, answer }: { preview: ImportPreview; ans
 					<Words key={remark}>{remark}</Words>
 				))}
 				<Words size="small" muted>
-					{`${libraryIsEmpty ? "Import" : "Merge"}: ${describeCounts(merge.counts)}${overruled}`}
+					{`${verb}: ${describeCounts(merge.counts)}`}
 				</Words>
 				{merge.overwrites && <AutomaticBackupNote />}
 			</ChangeList>

@@ -58,9 +58,16 @@ export async function openBackup(source: ByteSource, unlock: (manifest: Protecte
 		throw damaged(`it should hold ${counted(manifest.keyCount, "key")}, but holds ${contents.keys.length}.`);
 	}
 
+	const placeOf = (id: string) => entryOf(photoEntryName(id))?.offset ?? 0;
+	/** In the order in which they lie in the file, which is the quickest to read. */
+	const photos = contents.keys
+		.flatMap((key) => key.photos.map((photo) => ({ photo, place: placeOf(photo.id) })))
+		.sort((a, b) => a.place - b.place)
+		.map(({ photo }) => photo);
+
 	// An oversized photo counts as damaged, and is never read.
 	const photoSizes = new Map<string, number>();
-	for (const { id } of contents.keys.flatMap((key) => key.photos)) {
+	for (const { id } of photos) {
 		const size = (entryOf(photoEntryName(id))?.size ?? Infinity) - protection.overhead;
 		if (size > 0 && size <= BACKUP_LIMITS.photo.most) photoSizes.set(id, size);
 	}
@@ -73,5 +80,5 @@ export async function openBackup(source: ByteSource, unlock: (manifest: Protecte
 		return bytes && isWholeJpeg(bytes) ? bytes : null;
 	}
 
-	return { manifest: { ...manifest, keyCount: contents.keys.length }, contents, readPhoto };
+	return { manifest: { ...manifest, keyCount: contents.keys.length }, contents, photos, readPhoto };
 }

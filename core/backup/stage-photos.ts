@@ -34,7 +34,7 @@ export function withStagedPhotos<T>(
 	return photoFiles.hold(async () => {
 		const localKeys = await library.read((sql) => readEntries(sql));
 		const ours = new Map(localKeys.flatMap((key) => key.photos.map((photo) => [photo.id, photo])));
-		const listed = backup.contents.keys.flatMap((key) => key.photos);
+		const listed = backup.photos;
 		const paths = await photoFiles.reserve(listed.filter(({ id }) => !ours.has(id)).length);
 		let pathsUsed = 0;
 		const brokenPaths = new Set<string>();

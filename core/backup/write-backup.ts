@@ -157,7 +157,7 @@ async function verify(source: ByteSource, keys: KeyEntry[], { secret, progress }
 			throw error instanceof BackupFailure && !isFailure(error, "too-large") ? unverified(error) : error;
 		},
 	);
-	const photos = photosOf(backup.contents.keys);
+	const { photos } = backup;
 	if (backup.contents.keys.length !== keys.length || photos.length !== photosOf(keys).length) throw unverified();
 	await inLanes(photos, async (photo, index) => {
 		await progress?.("verifying", index / photos.length);

@@ -13,7 +13,7 @@ export async function pickBackup(page, file) {
 
 /** From the preview to Library. */
 export async function finishImport(page, verb = "Merge") {
-	await button(page, verb).click();
+	await action(page, `${verb}( ?\\d|$)`).click();
 	await expect(shown(page, /^Imported: /)).toBeVisible();
 	await button(page, "Back").click();
 }
