@@ -41,7 +41,9 @@ export function BackupPreview({ preview, answer }: { preview: ImportPreview; ans
 	const overruled = chosen.size > 0 ? `${counted(chosen.size, "line")} overruled` : undefined;
 	const footer = (
 		<Row style={[styles.footer, { borderColor: ink }]}>
-			<TextAction note={overruled} onPress={() => answer({ mode: "merge", chosen })}>{verb}</TextAction>
+			<TextAction note={overruled} onPress={() => answer({ mode: "merge", chosen })}>
+				{verb}
+			</TextAction>
 			{!libraryIsEmpty && canReplace && (
 				<TextAction size="title" onPress={() => setReplacing(true)}>
 					Replace library

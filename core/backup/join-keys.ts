@@ -24,6 +24,7 @@ export function joinKeys(ours: DatedEntry, theirs: DatedEntry, rules: JoinRules)
 
 	// On a tie the later text in code order wins, so something always beats nothing.
 	const winners = byPart((part) => {
+		if (ours === theirs) return ours;
 		const [ourDate, theirDate] = [ours.changedAt[part], theirs.changedAt[part]];
 		return (ourDate === theirDate ? textOf(theirs, part) > textOf(ours, part) : theirDate > ourDate) ? theirs : ours;
 	});

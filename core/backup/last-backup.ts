@@ -65,8 +65,13 @@ export async function readLastBackup(library: Library) {
 
 /** If some key is in no backup and there has been none for a week: the date since which there has been none. */
 export async function readOverdueBackup(library: Library): Promise<string | null> {
-	const note = await readNote(library, CONFIRMED);
 	const now = library.now();
+	const isRecent = (date: string) => now.getTime() - Date.parse(date) < WEEK_MS;
+	const transfers = (await listTransfers(library)).filter(({ format }) => format === "backup");
+	// This is asked after every edit, and mostly ends here, before the long note is read.
+	if (transfers.some(({ confirmed, partial, createdAt }) => confirmed && !partial && isRecent(createdAt))) return null;
+
+	const note = await readNote(library, CONFIRMED);
 	const [{ oldest, edited }] = await library.read((sql) =>
 		sql.all<{ oldest: string | null; edited: number }>(
 			`SELECT (SELECT min(created_at) FROM keys WHERE +deleted_at IS NULL) AS oldest,
@@ -75,14 +80,9 @@ export async function readOverdueBackup(library: Library): Promise<string | null
 		),
 	);
 	if (!oldest) return null;
-	const since = note?.createdAt ?? (await dateOfArrival(library, oldest));
-	if (now.getTime() - Date.parse(since) < WEEK_MS) return null;
+	// Keys that came in a backup are older than their stay on this device.
+	const firstImport = transfers.filter(({ direction }) => direction === "import").at(-1);
+	const since = note?.createdAt ?? firstImport?.createdAt ?? oldest;
+	if (isRecent(since)) return null;
 	return !note || edited || (await countChangesSince(library, note)) > 0 ? since : null;
-}
-
-/** Keys that came in a backup are older than their stay on this device. */
-async function dateOfArrival(library: Library, oldestKeyDate: string) {
-	const transfers = await listTransfers(library);
-	const imports = transfers.filter(({ direction, format }) => direction === "import" && format === "backup");
-	return imports.at(-1)?.createdAt ?? oldestKeyDate;
 }

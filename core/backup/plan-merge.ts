@@ -32,11 +32,21 @@ export function planMerge(local: Copy, incoming: Incoming, options: MergeOptions
 		settlements.push(settlement);
 		counts.photosLeftOut += photosLeftOut;
 		if (!key) return ours && plan.removedIds.push(ours.id);
-		const differs = !ours || storedFormOf(ours) !== storedFormOf(key);
+		const differs = !ours || (key !== ours && storedFormOf(ours) !== storedFormOf(key));
 		if (differs) plan.keys.push(key);
 		// Dates alone may move, which nobody sees.
 		counts[!ours ? "added" : differs && describeEdits(named(ours), named(key)).length > 0 ? "updated" : "kept"]++;
 	}
+
+	// Most keys of most merges, which need no closer look.
+	const isUntouched = (ours: DatedEntry, theirs: DatedEntry) =>
+		!deletions.has(ours.id) &&
+		!ours.photos.some(({ id }) => deletions.has(id)) &&
+		(ours === theirs || storedFormOf(ours) === storedFormOf(theirs));
+	const settle = (ours: DatedEntry, theirs: DatedEntry): Settlement =>
+		isUntouched(ours, theirs)
+			? { kind: "updated", label: ours.label, changes: [], key: ours }
+			: settleOurs(ours, theirs, settling);
 
 	const unmatched = new Map(local.keys.map((key) => [key.id, key]));
 	const owners = new Map(local.keys.flatMap((key) => key.photos.map(({ id }) => [id, key.id])));
@@ -45,13 +55,13 @@ export function planMerge(local: Copy, incoming: Incoming, options: MergeOptions
 		const theirs = withPhotos({ ...key, tagIds: tagIdsOf(key.tagIds) }, free);
 		const ours = unmatched.get(key.id);
 		unmatched.delete(key.id);
-		const settlement = ours ? settleOurs(ours, theirs, settling) : settleTheirs(theirs, settling);
+		const settlement = ours ? settle(ours, theirs) : settleTheirs(theirs, settling);
 		const taken = key.photos.length - free.length;
 		counts.photosLeftOut += taken;
 		settlement.changes.push(...noRoomFor({ ...key, id: `${key.id} taken` }, taken));
 		record(ours, settlement);
 	}
-	for (const ours of unmatched.values()) record(ours, settleOurs(ours, ours, settling));
+	for (const ours of unmatched.values()) record(ours, settle(ours, ours));
 	for (const [id, date] of settlements.flatMap((settlement) => settlement.deletions ?? []))
 		noteDeletion(deletions, id, date);
 	counts.removed = plan.removedIds.length;

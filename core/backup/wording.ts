@@ -1,3 +1,4 @@
+import { onOneLine } from "@/core/changes";
 import { counted, datedName, momentOf } from "@/core/text";
 import type { ImportCounts } from "./plan";
 
@@ -6,7 +7,7 @@ import type { ImportCounts } from "./plan";
 const MOST_NAMED = 20;
 
 function naming(labels: string[]): string {
-	const named = labels.slice(0, MOST_NAMED).map((label) => `"${label}"`);
+	const named = labels.slice(0, MOST_NAMED).map((label) => `"${onOneLine(label)}"`);
 	const others = labels.length - named.length;
 	return named.join(", ") + (others > 0 ? ` and ${counted(others, "other key")}` : "");
 }

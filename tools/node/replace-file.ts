@@ -40,6 +40,9 @@ async function checkedTarget(library: FolderLibrary, file: string): Promise<stri
 	if (existing && !existing.isFile()) throw refuse(`${file} is not an ordinary file.`);
 	if (!fs.existsSync(dirname(file))) throw refuse(`There is no folder ${dirname(file)}.`);
 	const target = existing ? fs.realpathSync(file) : join(fs.realpathSync(dirname(file)), basename(file));
+	await fs.promises.access(dirname(target), fs.constants.W_OK).catch(() => {
+		throw refuse(`The folder ${dirname(target)} cannot be written to.`);
+	});
 
 	const [first, second] = relative(fs.realpathSync(library.folder), target).split(sep);
 	const besideTheLibrarysOwn = first === FOLDERS.backups && second?.endsWith(".zip");
