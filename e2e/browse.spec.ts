@@ -1,4 +1,4 @@
-import { addKey, button, cards, expectAccessible, importKeys, openApp, shown } from "./support/app";
+import { addKey, button, cards, expectAccessible, importList, openApp, shown } from "./support/app";
 import { buyPlus } from "./support/plans";
 import { doubleTap } from "./support/taps";
 import { expect, test } from "./support/test";
@@ -7,7 +7,7 @@ const mountedCards = (page) => page.locator('[aria-label$=" on hand"]').count();
 
 async function openCabinet(page) {
 	await buyPlus(page);
-	await importKeys(
+	await importList(
 		page,
 		Array.from({ length: 200 }, (_, n) => `Door ${n},D${n},2,Building ${n % 40}`),
 	);
@@ -62,7 +62,7 @@ test("a card shows its label and code to their ends, and a double tap on it chan
 		"Riverside House, second floor, cleaner's cupboard, left 12",
 		"RIVERSIDE-HOUSE-2-CUPBOARD-012",
 	];
-	await importKeys(page, ["A,A1,2", "B,B1,2", `"${label}",${code},2`]);
+	await importList(page, ["A,A1,2", "B,B1,2", `"${label}",${code},2`]);
 	for (const text of [label, code]) {
 		const cutOff = (box) => box.scrollHeight > box.clientHeight + 2 || box.scrollWidth > box.clientWidth;
 		expect(await shown(page, text).evaluate(cutOff)).toBe(false);

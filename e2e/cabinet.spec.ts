@@ -6,7 +6,7 @@ import {
 	expectAccessible,
 	field,
 	heading,
-	importKeys,
+	importList,
 	openApp,
 	shown,
 	storedFiles,
@@ -19,7 +19,7 @@ import { expect, test } from "./support/test";
 test.beforeEach(({ page }) => openApp(page));
 
 test("keys from a CSV are photographed in two taps each, and each photo is checked", async ({ page, camera }) => {
-	await importKeys(page, ["Flat 1,A1", "Flat 2,A2", "Flat 3,", "Flat 4,A4"]);
+	await importList(page, ["Flat 1,A1", "Flat 2,A2", "Flat 3,", "Flat 4,A4"]);
 	camera.pointAt("k000-library");
 	await button(page, "4 keys have no photo").click();
 	await expect(heading(page, "Flat 1, A1")).toBeVisible();
@@ -46,7 +46,7 @@ test("keys from a CSV are photographed in two taps each, and each photo is check
 });
 
 test("a retake, Back and a lock leave no photo behind, and the run goes on where it was", async ({ page }) => {
-	await importKeys(page, ["Flat 1", "Flat 2"]);
+	await importList(page, ["Flat 1", "Flat 2"]);
 	await turnOnLock(page);
 	await button(page, "Back").click();
 	await button(page, "2 keys have no photo").click();

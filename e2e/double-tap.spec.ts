@@ -1,4 +1,6 @@
+import { resolve } from "node:path";
 import { addKey, button, cards, enterKey, field, heading, openApp, shown } from "./support/app";
+import { pickBackup } from "./support/backup";
 import { doubleTap } from "./support/taps";
 import { expect, test } from "./support/test";
 
@@ -43,4 +45,12 @@ test("a double tap on DELETE opens no camera, and one on Export makes one audit"
 	await button(page, "Back").click();
 	await expect(heading(page, "Library")).toBeVisible();
 	expect(files).toHaveLength(1);
+});
+
+test("a double tap on a question's answer does not also answer the next one", async ({ page }) => {
+	await addKey(page, { label: "Gate" });
+	await pickBackup(page, resolve(__dirname, "../tests/fixtures/backups/photo-missing.zip"));
+	await doubleTap(page, button(page, "Go on without them"), () => expect(button(page, "Merge")).toBeVisible());
+	await button(page, "Back").click();
+	await expect(shown(page, "Cancelled. Nothing was changed.")).toBeVisible();
 });

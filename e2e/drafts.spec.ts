@@ -6,7 +6,7 @@ import {
 	enterKey,
 	field,
 	heading,
-	importKeys,
+	importList,
 	openApp,
 	shown,
 	storedFiles,
@@ -74,7 +74,7 @@ test("a deleted key's draft goes with it, photos too, and comes back on Undo", a
 });
 
 test("deleting a duplicate candidate leaves Undo in reach, and no empty sheet", async ({ page }) => {
-	await importKeys(page, ["Gate,G7", "Shed,G7"]);
+	await importList(page, ["Gate,G7", "Shed,G7"]);
 	await enterKey(page, { label: "Spare", code: "G7" });
 	await button(page, "Save").click();
 	await button(page, "Open Gate").click();
@@ -100,7 +100,7 @@ test("the editor asks for a label that shows, and its notes field grows", async 
 });
 
 test("a tag's capitals are corrected by typing it again", async ({ page }) => {
-	await importKeys(page, ["Gate,,1,north wing", "Shed,,1,north wing"]);
+	await importList(page, ["Gate,,1,north wing", "Shed,,1,north wing"]);
 	await cards(page).first().click();
 	await button(page, "Edit").click();
 	await field(page, "Tags").fill("North Wing,");
@@ -113,7 +113,7 @@ test("a tag's capitals are corrected by typing it again", async ({ page }) => {
 });
 
 test("on the free plan, Undo does not bring back a key whose place was taken", async ({ page }) => {
-	await importKeys(
+	await importList(
 		page,
 		Array.from({ length: 25 }, (_, n) => `Door ${n}`),
 	);

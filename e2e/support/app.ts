@@ -84,7 +84,7 @@ export const storedFiles = (page, folder) =>
 	}, folder);
 
 /** From Library to Library, with keys from CSV rows of "label,code,quantity,tags,notes". Past 25 it takes a plan. */
-export async function importKeys(page, rows) {
+export async function importList(page, rows) {
 	const buffer = Buffer.from(["label,code,quantity,tags,notes", ...rows].join("\n"));
 	await button(page, "Backup & Import").click();
 	await chooseFile(page, "Import CSV", { name: "keys.csv", mimeType: "text/csv", buffer });
