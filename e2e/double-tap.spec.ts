@@ -12,7 +12,9 @@ test("a double tap opens one screen and saves one key, and a single tap at the s
 	await button(page, "New key").dblclick();
 	await button(page, "Back").click();
 	await expect(heading(page, "Library")).toBeVisible();
-	await enterKey(page, { label: "Gate" });
+	await button(page, "New key").click();
+	await doubleTap(page, button(page, "Continue without a photo"), () => expect(field(page, "Label")).toBeFocused());
+	await page.keyboard.type("Gate");
 	await doubleTap(page, button(page, "Save"), () => expect(heading(page, "Gate")).toBeVisible());
 	await expect(heading(page, "Gate")).toBeVisible();
 	await button(page, "Back").click();
@@ -27,6 +29,9 @@ test("a double tap removes one photo, while every tap on + counts", async ({ pag
 	await doubleTap(page, button(page, "One more"));
 	await button(page, "One more").dblclick();
 	await expect(page.getByTestId("quantity")).toHaveText("5");
+	await button(page, "Back").dblclick();
+	await expect(heading(page, "Library")).toBeVisible();
+	expect(await page.evaluate(() => String(getSelection()))).toBe("");
 });
 
 test("a double tap on DELETE opens no camera, and one on Export makes one audit", async ({ page }) => {

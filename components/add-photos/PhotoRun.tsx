@@ -1,8 +1,8 @@
 import type { KeyCard } from "@/core/library/model";
 import { usePhotoRun } from "@/hooks/usePhotoRun";
-import { LookAlikes } from "./LookAlikes";
 import { ShotReview } from "@/components/capture/ShotReview";
 import { Viewfinder } from "@/components/capture/Viewfinder";
+import { DuplicateLine } from "@/components/editor/DuplicateLine";
 import { Notice } from "@/components/ui/Notice";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
@@ -31,7 +31,9 @@ export function PhotoRun({ cards }: { cards: KeyCard[] }) {
 	const { shot, lookAlikes } = review;
 	return (
 		<Screen title={title} wholeTitle onBack={retake} pinned={error && <Notice message={error} />}>
-			<LookAlikes candidates={lookAlikes} />
+			<Notice
+				message={lookAlikes.length > 0 ? `Possible duplicate: it looks like "${lookAlikes[0].card.label}".` : null}
+			/>
 			<ShotReview
 				shot={shot}
 				keepLabel={lookAlikes.length > 0 ? "Keep anyway" : "Keep"}
@@ -39,6 +41,9 @@ export function PhotoRun({ cards }: { cards: KeyCard[] }) {
 				onRetake={retake}
 			>
 				<TextAction onPress={skip}>Skip</TextAction>
+				{lookAlikes.map((candidate) => (
+					<DuplicateLine key={candidate.card.id} candidate={candidate} />
+				))}
 			</ShotReview>
 		</Screen>
 	);

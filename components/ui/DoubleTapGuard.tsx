@@ -12,6 +12,9 @@ export interface Spot {
 	y: number;
 }
 
+// In a browser, the second click would still select the page's text and take the focus from a field.
+const IGNORE_CLICK = { onMouseDown: (click: { preventDefault(): void }) => click.preventDefault() };
+
 const useGuarded = create<{ spot: Spot | null }>(() => ({ spot: null }));
 
 export const guardSpot = (spot: Spot) => useGuarded.setState({ spot });
@@ -40,8 +43,8 @@ export function DoubleTapGuard() {
 	return (
 		<View aria-hidden style={styles.layer}>
 			<View
-				testID="double-tap-guard"
 				collapsable={false}
+				{...IGNORE_CLICK}
 				style={[styles.cover, { left: spot.x - REACH, top: spot.y - REACH }]}
 			/>
 		</View>

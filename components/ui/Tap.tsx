@@ -68,6 +68,6 @@ export function Tap({ label, role = "button", repeats, style, ...props }: Props)
 }
 
 const styles = StyleSheet.create({
-	target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center" },
+	target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center", userSelect: "none" },
 	pressed: { opacity: 0.5 },
 });
