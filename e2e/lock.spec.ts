@@ -66,6 +66,15 @@ test("a half-entered key is offered again after a lock", async ({ page }) => {
 	await expect(heading(page, "Loft hatch")).toBeVisible();
 });
 
+test("a camera prompt that is left unanswered does not hold off the lock", async ({ page }) => {
+	await turnOnLock(page);
+	await button(page, "Back").click();
+	await page.evaluate(() => void (navigator.mediaDevices.getUserMedia = () => new Promise(() => undefined)));
+	await enterKey(page, { label: "Loft hatch" });
+	await leaveAndReturn(page);
+	await expect(heading(page, "Locked")).toBeVisible();
+});
+
 test("with a timeout it locks only after that long away, and is blurred meanwhile", async ({ page }) => {
 	await page.clock.install();
 	await openApp(page);
