@@ -1,6 +1,7 @@
 import {
 	addKey,
 	button,
+	cards,
 	chooseFile,
 	enterKey,
 	expectAccessible,
@@ -59,6 +60,8 @@ test("Delete all data needs the word, and leaves nothing but the plan", async ({
 	await expect(shown(page, "Plan: Plus")).toBeVisible();
 });
 
+const storedItems = (page) => page.evaluate(() => Object.keys(localStorage));
+
 /** What each screen that remembers anything shows, reached by taps: a reload would hide what is left in memory. */
 async function lookAround(page) {
 	const look = () => page.locator("body").ariaSnapshot();
@@ -75,7 +78,9 @@ async function lookAround(page) {
 	return seen;
 }
 
-test("after an import, a draft and changed settings, Delete all data gives a fresh install", async ({ page }) => {
+test("after imports, a deletion, a draft and changed settings, Delete all data gives a fresh install", async ({
+	page,
+}) => {
 	await openApp(page);
 	const fresh = await lookAround(page);
 	await button(page, "Import backup").click();
@@ -84,6 +89,21 @@ test("after an import, a draft and changed settings, Delete all data gives a fre
 	await expect(shown(page, /^Imported: /)).toBeVisible();
 	await button(page, "Back").click();
 	await expect(shown(page, /^Imported from backup/)).toBeVisible();
+	await button(page, "Backup & Import").click();
+	await chooseFile(page, "Import CSV", {
+		name: "keys.csv",
+		mimeType: "text/csv",
+		buffer: Buffer.from("Name,Hook\nLoft,B7\n"),
+	});
+	await page.getByRole("button", { name: /^Hook/ }).click();
+	await page.getByRole("radio", { name: /^Code/ }).click();
+	await button(page, "Import").click();
+	await button(page, "Open Library").click();
+	await page.getByRole("radio", { name: "Quantity" }).click();
+	await cards(page).first().click();
+	await button(page, "Delete key").click();
+	await button(page, "Delete").click();
+	expect(await storedItems(page)).toEqual(expect.arrayContaining(["csv-layouts", "preferences"]));
 	await turnOnLock(page);
 	await page.getByRole("switch", { name: "Swap colours" }).click();
 	await button(page, "Back").click();
@@ -98,6 +118,6 @@ test("after an import, a draft and changed settings, Delete all data gives a fre
 	await button(page, "Delete").click();
 	await expect(heading(page, "Library")).toBeVisible();
 	expect(await lookAround(page)).toEqual(fresh);
-	expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+	expect(await storedItems(page)).toEqual([]);
 	expect((await everythingStored(page)).paths).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { logError } from "@/core/error-log";
 import { messageOf } from "@/core/failure";
 import { type Library, openLibrary } from "@/core/library/library";
 import { createQueue } from "@/core/queue";
@@ -19,6 +20,7 @@ export const openDeviceLibrary = () =>
 			followKeysInDrafts(library);
 			useOpenLibrary.setState({ library }, true);
 		} catch (error) {
+			logError("open the library", error);
 			useOpenLibrary.setState({ error: messageOf(error) }, true);
 		}
 	});

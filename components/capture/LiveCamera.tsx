@@ -2,6 +2,7 @@ import { CameraView } from "expo-camera";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useCallback, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { logError } from "@/core/error-log";
 import { Failure } from "@/core/failure";
 import { pickFromGallery } from "@/device/shot";
 import { openCameraSettings } from "@/device/system-settings";
@@ -69,7 +70,10 @@ export function LiveCamera({ shooting, children }: { shooting: Camera; children?
 						enableTorch={torch}
 						animateShutter={false}
 						onCameraReady={() => setState("ready")}
-						onMountError={() => setState("broken")}
+						onMountError={(error) => {
+							logError("start the camera", error);
+							setState("broken");
+						}}
 						style={StyleSheet.absoluteFill}
 					/>
 				)}

@@ -1,3 +1,4 @@
+import { logged } from "@/core/error-log";
 import { inLanes } from "@/core/lanes";
 import type { Library } from "@/core/library/library";
 import type { Photo } from "@/core/library/model";
@@ -42,7 +43,7 @@ export function withStagedPhotos<T>(
 		async function stage(photo: ListedPhoto, bytes: Uint8Array): Promise<Photo> {
 			const own = ours.get(photo.id);
 			if (own) {
-				const ownBytes = await readLocalPhoto(library.files, own.path).catch(() => null);
+				const ownBytes = await readLocalPhoto(library.files, own.path).catch(logged("read a stored photo", null));
 				if (!ownBytes) brokenPaths.add(own.path);
 				else if (sameBytes(ownBytes, bytes))
 					return photo.signature ? { ...photo, path: own.path } : { ...own, createdAt: photo.createdAt };

@@ -4,6 +4,7 @@ import { deleteKey } from "@/core/library/edit-keys";
 import { eraseEverything } from "@/core/library/erase-everything";
 import { FOLDERS } from "@/core/library/photo-files";
 import { countKeys } from "@/core/library/read-rows";
+import { eraseDeletedKeys } from "@/core/library/write-rows";
 import { FINGERPRINT_VERSION } from "@/core/recognition/fingerprint";
 import { addKey, openTestLibrary, stagePhoto } from "@/tests/support/library";
 
@@ -37,9 +38,14 @@ test.each(["DELETE", "WAL"])("Delete all data leaves nothing readable in %s jour
 	await fill(library);
 	expect(await library.signatures()).toHaveLength(29);
 
+	await library.write((sql) => eraseDeletedKeys(sql));
+	const deletions = () => library.read((sql) => sql.all("SELECT * FROM deletions"));
+	expect(await deletions()).not.toEqual([]);
+
 	await eraseEverything(library);
 
 	expectNoTrace(library);
+	expect(await deletions()).toEqual([]);
 	expect(await library.signatures()).toEqual([]);
 	await addKey(library);
 	expect(await library.read(countKeys)).toBe(1);
