@@ -41,9 +41,10 @@ export function joinKeys(ours: DatedEntry, theirs: DatedEntry, rules: JoinRules)
 		changedAt: byPart((part) => winners[part].changedAt[part]),
 	};
 	const arranged = arrangementOf(winners.photos);
-	const photos = inOrder(joinPhotos(ours, theirs, rules), arranged.photoIds);
+	// The oldest stay, whoever's order wins: any other rule would depend on which copies had met before.
+	const photos = joinPhotos(ours, theirs, rules).sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
 	return {
-		key: withPhotos(fields, photos.slice(0, LIMITS.photos), arranged),
+		key: withPhotos(fields, inOrder(photos.slice(0, LIMITS.photos), arranged.photoIds), arranged),
 		/** Those past the key's four. */
 		surplus: photos.slice(LIMITS.photos),
 	};
@@ -60,9 +61,9 @@ function joinPhotos(ours: DatedEntry, theirs: DatedEntry, { deletions, brokenPat
 	return [...photos.values()].filter(({ id, createdAt }) => !isDeleted(deletions, id, createdAt));
 }
 
-/** As they were arranged, and then the rest, oldest first. */
+/** As they were arranged, and then the rest as they come. */
 function inOrder(photos: Photo[], arrangedIds: string[]): Photo[] {
 	const places = new Map(arrangedIds.map((id, place) => [id, place]));
 	const placeOf = (photo: Photo) => places.get(photo.id) ?? arrangedIds.length;
-	return photos.sort((a, b) => placeOf(a) - placeOf(b) || (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+	return photos.sort((a, b) => placeOf(a) - placeOf(b));
 }

@@ -1,4 +1,5 @@
 import { type Copy, type DatedEntry, type Deletions, noteDeletion } from "@/core/library/copy";
+import { LIMITS } from "@/core/library/fields";
 import { caseless } from "@/core/text";
 import { withPhotos } from "./arrangement";
 import { isDeleted } from "./join-keys";
@@ -51,7 +52,7 @@ export function planMerge(local: Copy, incoming: Incoming, options: MergeOptions
 	const unmatched = new Map(local.keys.map((key) => [key.id, key]));
 	const owners = new Map(local.keys.flatMap((key) => key.photos.map(({ id }) => [id, key.id])));
 	for (const key of incoming.keys) {
-		const free = key.photos.filter(({ id }) => (owners.get(id) ?? key.id) === key.id);
+		const free = key.photos.filter(({ id }) => (owners.get(id) ?? key.id) === key.id).slice(0, LIMITS.photos);
 		const theirs = withPhotos({ ...key, tagIds: tagIdsOf(key.tagIds) }, free);
 		const ours = unmatched.get(key.id);
 		unmatched.delete(key.id);

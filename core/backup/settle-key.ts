@@ -43,7 +43,7 @@ function line({ id, label }: DatedEntry, what: string, choice?: Omit<Choice, "id
 
 /** A key that only the backup has. */
 export function settleTheirs(theirs: DatedEntry, settling: Settling): Settlement {
-	const { key, surplus } = joinKeys(theirs, theirs, settling);
+	const { key } = joinKeys(theirs, theirs, settling);
 	const { id, label } = key;
 	const overruled = settling.chosen.has(id);
 	const deletedHere = settling.ourDeletions.has(id);
@@ -66,10 +66,10 @@ export function settleTheirs(theirs: DatedEntry, settling: Settling): Settlement
 	const outcome = {
 		kind: change.warning ? "flagged" : "added",
 		label,
-		changes: [change, ...noRoomFor(key, surplus.length)],
+		changes: [change],
 	} satisfies Outcome;
 	if (overruled) return { ...outcome, key: null, deletions: [[id, dateOfChoice(key, settling)]] };
-	return { ...outcome, key, photosLeftOut: surplus.length };
+	return { ...outcome, key };
 }
 
 /** A key that the library has. If the backup does not, `theirs` is `ours`. */

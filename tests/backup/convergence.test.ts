@@ -5,8 +5,8 @@ import { respellTags } from "@/core/library/write-rows";
 import { copiesOf, openDevice, START, tickingClock } from "./devices";
 import { importBytes } from "./support";
 
-// SEED and RUNS are for a longer search.
-const SETTINGS = { seed: Number(process.env.SEED ?? 12), numRuns: Number(process.env.RUNS ?? 15) };
+// SEED and RUNS are for a longer search. Shrinking a story would take many minutes.
+const SETTINGS = { endOnFailure: true, seed: Number(process.env.SEED ?? 12), numRuns: Number(process.env.RUNS ?? 15) };
 const ORDERS = ["012", "021", "102", "120", "201", "210"].map((order) => [...order].map(Number));
 const YEAR = 365 * 86_400_000;
 

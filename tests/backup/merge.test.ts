@@ -84,15 +84,26 @@ describe("two people's work", () => {
 		expect(await a.key("Shed")).toMatchObject({ photos: [{ id: "back" }, { id: "new" }], primaryPhotoId: "back" });
 	});
 
-	test("photos past four are counted and named on both sides, and both keep the same", async () => {
+	test("photos past four are counted and named on both sides, and both keep the oldest", async () => {
 		const [a, b] = await withShed();
 		await addPhotos(a, "a1", "a2");
 		await addPhotos(b, "b1", "b2");
-		expect(await linesOf(a, await b.backup())).toEqual(["Shed: 2 photos added, 1 photo of yours removed to make room"]);
-		expect(await linesOf(b, await a.backup())).toEqual(["Shed: 1 photo added", "Shed: no room for 1 photo"]);
-		expect((await previewOf(b, await a.backup())).of("merge").counts.photosLeftOut).toBe(1);
+		expect(await linesOf(a, await b.backup())).toEqual(["Shed: 1 photo added", "Shed: no room for 1 photo"]);
+		expect(await linesOf(b, await a.backup())).toEqual(["Shed: 2 photos added, 1 photo of yours removed to make room"]);
+		expect((await previewOf(a, await b.backup())).of("merge").counts.photosLeftOut).toBe(1);
 		await swap(a, b);
-		expect(await a.photoIds("Shed")).toEqual(["old", "b1", "b2", "a1"]);
+		expect(await a.photoIds("Shed")).toEqual(["old", "b1", "a1", "a2"]);
+	});
+
+	test("which four stay does not depend on who merges first", async () => {
+		const [a, b, c] = await withShed(3);
+		await addPhotos(a, "a1", "a2", "a3");
+		await addPhotos(b, "b1", "b2", "b3");
+		await c.edit("Shed", ({ photos }) => c.photo("c1").then((photo) => ({ photos: [photo, ...photos] })));
+		const [fromA, fromB, fromC] = [await a.backup(), await b.backup(), await c.backup()];
+		for (const file of [fromB, fromC]) await importBytes(a, file);
+		for (const file of [fromA, fromB]) await importBytes(c, file);
+		expect(await listKeys(a)).toEqual(await listKeys(c));
 	});
 
 	test.each([1, 7000])("under dates %i years ahead they agree, and the preview blames a clock", async (years) => {
@@ -313,6 +324,19 @@ describe("a file from another writer", () => {
 		await a.remove("Shed");
 		await b.merge(a);
 		expect(await b.photoIds("Loft")).toEqual(["1"]);
+	});
+
+	test("with five photos on a key gives its first four", async () => {
+		const bytes = await rewritten(sample("plain"), ({ data, entries }) => {
+			const [first] = data.photos;
+			for (const [order, id] of ["4", "3", "2", "1"].entries()) {
+				data.photos.push({ ...first, id, order: order + 1 });
+				entries.set(`photos/${id}.jpg`, entries.get(`photos/${first.id}.jpg`));
+			}
+		});
+		const device = await openDevice(tickingClock());
+		expect(await importBytes(device, bytes)).toMatchObject({ photosLeftOut: 1 });
+		expect((await device.photoIds("Shed padlock")).slice(1)).toEqual(["4", "3", "2"]);
 	});
 
 	test("cannot forge a line of the preview", async () => {
