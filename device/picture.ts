@@ -4,10 +4,7 @@ import { ImageManipulator, type ImageManipulatorContext, type ImageRef, SaveForm
 import { logged } from "@/core/error-log";
 import type { OpenPicture } from "@/core/library/open-picture";
 import type { Region, Size } from "@/core/recognition/image/picture";
-import { decodeJpeg } from "@/core/recognition/image/pixels";
-
-/** The manipulator gives files, not pixels, so they travel as a JPEG that loses next to nothing. */
-const PIXEL_QUALITY = 0.97;
+import { decodeJpeg, PIXEL_QUALITY } from "@/core/recognition/image/pixels";
 
 let openPictures = 0;
 let clearing: Promise<unknown> = Promise.resolve();

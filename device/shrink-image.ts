@@ -1,5 +1,6 @@
 import type { Jpeg } from "@/core/library/jpeg";
-import { fitWithin, wholeOf, withPicture } from "@/core/library/open-picture";
+import { fitWithin, withPicture } from "@/core/library/open-picture";
+import { wholeOf } from "@/core/recognition/image/regions";
 import { loadPicture } from "./picture";
 
 /** An upright JPEG with no EXIF, at most `edge` pixels on its longer side. */

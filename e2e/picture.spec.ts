@@ -1,6 +1,6 @@
 import { buildSync } from "esbuild";
 import sharp from "sharp";
-import { wholeOf } from "@/core/library/open-picture";
+import { wholeOf } from "@/core/recognition/image/regions";
 import { fixtureJpeg } from "@/tests/support/photos";
 import { openPicture } from "@/tools/node/picture";
 import { expect, test } from "./support/test";

@@ -20,11 +20,14 @@ export function useShooting(onPhoto: (measured: MeasuredPhoto) => void | Promise
 		return true;
 	}
 
-	const camera = useSighting((picture, keys, tapped) => {
-		const usable = keys.filter(({ reading }) => reading.ok);
-		if (tapped) return take(picture, keyAt(usable, tapped));
-		return take(picture, showsSeveralKeys(keys) ? undefined : keys.at(0));
-	});
+	const camera = useSighting(
+		(picture, keys, tapped) => {
+			const usable = keys.filter(({ reading }) => reading.ok);
+			if (tapped) return take(picture, keyAt(usable, tapped));
+			return take(picture, showsSeveralKeys(keys) ? undefined : keys.at(0));
+		},
+		{ thorough: true },
+	);
 
 	const choose = (key: FoundKey) => camera.withSighting(({ picture }) => take(picture, key));
 

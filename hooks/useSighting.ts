@@ -5,7 +5,7 @@ import type { Photo } from "@/core/library/model";
 import { keepWhole } from "@/core/library/new-photo";
 import { refusalOf, withFinds } from "@/core/library/sighting";
 import type { Point } from "@/core/recognition/math/geometry";
-import { type FoundKey, readKeys } from "@/core/recognition/read-key";
+import { type FoundKey, readKeys, type ReadOptions } from "@/core/recognition/read-key";
 import { createPause, inForeground } from "@/device/pacing";
 import { openShot, type Shot } from "@/device/shot";
 import { useAction } from "./useAction";
@@ -25,7 +25,10 @@ export interface Sighting {
  * Finds the keys in a shot. `settle` is told of them, and after a tap of its point too. It answers whether it is done
  * with the picture; if not, that stays open as `sighting`.
  */
-export function useSighting(settle: (picture: OpenPicture, keys: FoundKey[], tapped?: Point) => Promise<boolean>) {
+export function useSighting(
+	settle: (picture: OpenPicture, keys: FoundKey[], tapped?: Point) => Promise<boolean>,
+	{ thorough }: Pick<ReadOptions, "thorough"> = {},
+) {
 	const library = useLibrary();
 	const { run, error } = useAction();
 	const [progress, setProgress] = useState<number | null>(null);
@@ -70,7 +73,7 @@ export function useSighting(settle: (picture: OpenPicture, keys: FoundKey[], tap
 			if (staged.length > 0) void library.photoFiles.release(staged);
 		};
 		try {
-			const keys = await readKeys(picture, { pause: createPause(setProgress) });
+			const keys = await readKeys(picture, { thorough, pause: createPause(setProgress) });
 			if (await settle(picture, keys)) return close();
 			const { photo: whole } = await keepWhole(library, picture, refusalOf(keys));
 			staged.push(whole.path);
@@ -93,7 +96,10 @@ export function useSighting(settle: (picture: OpenPicture, keys: FoundKey[], tap
 
 	const searchAt = (near: Point) =>
 		withSighting(async (seen) => {
-			const keys = withFinds(seen.keys, await readKeys(seen.picture, { near, pause: createPause(setProgress) }));
+			const keys = withFinds(
+				seen.keys,
+				await readKeys(seen.picture, { near, thorough, pause: createPause(setProgress) }),
+			);
 			if (await settle(seen.picture, keys, near)) return true;
 			setSighting({ ...seen, keys, searchedInVain: keys.every((key) => seen.keys.includes(key)) });
 			return false;

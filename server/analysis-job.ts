@@ -1,7 +1,9 @@
 import { type AnalysisReply, MAX_FINGERPRINTS, sentFingerprintSchema } from "@/core/analysis/contract";
 import { rankDeeply } from "@/core/recognition/deep/rank-deeply";
 import { hashOf } from "@/core/recognition/fingerprint";
+import { pictureOf } from "@/core/recognition/image/held-picture";
 import { decodeJpeg } from "@/core/recognition/image/pixels";
+import { encodeShape } from "@/core/recognition/shape";
 import { Refusal, type RefusalKind } from "./refusal";
 import type { Upload } from "./upload";
 
@@ -43,7 +45,8 @@ function readPixels(jpeg: Uint8Array) {
 export default async function analyze({ image, fingerprints }: Upload): Promise<Outcome> {
 	try {
 		const signatures = readSignatures(fingerprints);
-		return { results: await rankDeeply(readPixels(image), signatures) };
+		const { matches, shape } = await rankDeeply(pictureOf(readPixels(image)), signatures);
+		return { results: matches, shape: shape && encodeShape(shape) };
 	} catch (error) {
 		if (error instanceof Refusal) return { refused: error.kind, message: error.message };
 		throw error;

@@ -2,7 +2,7 @@ import { Command } from "commander";
 import { messageOf } from "@/core/failure";
 import { addBackupCommands } from "./commands/backup";
 import { addCsvCommands } from "./commands/csv";
-import { addGainCommand } from "./commands/gain";
+import { addEvaluationCommands } from "./commands/evaluation";
 import { addListCommand } from "./commands/list";
 import { addPhotoCommands } from "./commands/photos";
 
@@ -14,7 +14,7 @@ addBackupCommands(program);
 addCsvCommands(program);
 addListCommand(program);
 addPhotoCommands(program);
-addGainCommand(program);
+addEvaluationCommands(program);
 
 program.parseAsync().catch((error) => {
 	console.error(messageOf(error));

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import type { Photo } from "@/core/library/model";
-import { distance, frameBetween, type Point, toFrame } from "@/core/recognition/math/geometry";
-import type { BladePose } from "@/core/recognition/shape";
+import { distance, type Point, toFrame } from "@/core/recognition/math/geometry";
+import { type BladePose, frameOf } from "@/core/recognition/shape";
 import { HaloLine } from "@/components/capture/HaloLine";
 import { StoredPhoto } from "@/components/ui/StoredPhoto";
 
@@ -27,12 +27,12 @@ function placement(photo: Photo, { shoulder, tip, mirrored }: BladePose, frameWi
 }
 
 /** A ring round the place where `placement` puts a point of the photo. */
-function ringAround(point: Point, { shoulder, tip, mirrored }: BladePose, frameWidth: number) {
+function ringAround(point: Point, pose: BladePose, frameWidth: number) {
 	const length = BLADE_SHARE_OF_WIDTH * frameWidth;
-	const { x, y } = toFrame(frameBetween(shoulder, tip, length), point);
+	const { x, y } = toFrame(frameOf(pose), point);
 	const half = (across: number) => `a${RING_RADIUS} ${RING_RADIUS} 0 1 0 ${across} 0`;
-	const left = (frameWidth - length) / 2 + x - RING_RADIUS;
-	return `M${left} ${frameWidth / ASPECT / 2 + (mirrored ? -y : y)}${half(2 * RING_RADIUS)}${half(-2 * RING_RADIUS)}`;
+	const left = (frameWidth - length) / 2 + x * length - RING_RADIUS;
+	return `M${left} ${frameWidth / ASPECT / 2 + y * length}${half(2 * RING_RADIUS)}${half(-2 * RING_RADIUS)}`;
 }
 
 interface Props {

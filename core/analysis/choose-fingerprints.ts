@@ -1,6 +1,6 @@
 import type { MeasuredKey } from "@/core/library/measure-photos";
 import type { Signature } from "@/core/recognition/fingerprint";
-import { matchKey } from "@/core/recognition/match-key";
+import { likeliest } from "@/core/recognition/match-key";
 import { MAX_FINGERPRINTS, type SentFingerprint } from "./contract";
 
 type KeySignature = Signature & { keyId: string };
@@ -8,12 +8,9 @@ type KeySignature = Signature & { keyId: string };
 // Five decimals cut the upload to two fifths, and are far finer than any photo.
 const PRECISION = 1e5;
 
-/** The likeliest first. With nothing to compare against, that is one photo of every key before a second of any. */
+/** The likeliest. With nothing to compare against, that is one photo of every key before a second of any. */
 function byPromise(signatures: KeySignature[], stray: MeasuredKey | null): KeySignature[] {
-	if (stray) {
-		const numbered = signatures.map((signature, index) => ({ ...signature, keyId: String(index) }));
-		return matchKey(stray, numbered, -1).map(({ keyId }) => signatures[Number(keyId)]);
-	}
+	if (stray) return likeliest(stray.shape, signatures, MAX_FINGERPRINTS);
 	const photosSeen = new Map<string, number>();
 	return signatures
 		.map((signature) => {

@@ -7,7 +7,8 @@ import { decodeShape, type KeyShape, moveShape } from "@/core/recognition/shape"
 import type { Library } from "./library";
 import type { Photo } from "./model";
 import { measurementOf } from "./new-photo";
-import { fitWithin, type OpenPicture, PICTURE_EDGE, wholeOf, withPicture } from "./open-picture";
+import { fitWithin, type OpenPicture, PICTURE_EDGE, withPicture } from "./open-picture";
+import { wholeOf } from "@/core/recognition/image/regions";
 import { signatureColumns } from "./write-rows";
 
 /** What is compared of a key in a photo. */

@@ -6,7 +6,8 @@ import { encodeShape, moveShape } from "@/core/recognition/shape";
 import { PHOTO_QUALITY } from "./jpeg";
 import type { Library } from "./library";
 import type { Measurement, Photo } from "./model";
-import { fitWithin, type OpenPicture, wholeOf } from "./open-picture";
+import { fitWithin, type OpenPicture } from "./open-picture";
+import { wholeOf } from "@/core/recognition/image/regions";
 
 /** A photo whose file is staged, and what was read in it, in the photo's own pixels. */
 export interface MeasuredPhoto {

@@ -12,8 +12,6 @@ export interface OpenPicture extends Picture {
 /** A larger shot is opened at this size, which a 12-megapixel one just fits. That bounds the memory at 64 MB. */
 export const PICTURE_EDGE = 4096;
 
-export const wholeOf = ({ width, height }: Size): Region => ({ left: 0, top: 0, width, height });
-
 /** The size scaled down to `edge` on its longer side. It is never enlarged. */
 export function fitWithin({ width, height }: Size, edge: number): Size {
 	const scale = Math.min(1, edge / Math.max(width, height));

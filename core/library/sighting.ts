@@ -12,7 +12,7 @@ const SAME_TIP = 0.25;
 /** Past the tip, where a number hides no cut and where keys on a ring are furthest apart. */
 const MARK_AT = 1.25;
 
-const frameOf = ({ pose }: Placed) => frameBetween(pose.shoulder, pose.tip, 1);
+const frameOf = ({ pose }: Placed) => frameBetween(pose.shoulder, pose.tip);
 
 /** Whether a shot leaves open which key it stands for. A lesser find that cannot be read does not count. */
 export const showsSeveralKeys = (keys: readonly FoundKey[]) => keys.slice(1).some(({ reading }) => reading.ok);

@@ -1,92 +1,68 @@
-import { CHANNELS } from "./image/colour";
-import { distance, frameBetween, toPhoto } from "./math/geometry";
-import { type Candidate, locateKeys } from "./locate/locate-keys";
-import { quantile } from "./math/numbers";
+import type { Size } from "./image/picture";
 import type { Pixels } from "./image/pixels";
-import type { PosedKey } from "./trace/pose";
-import type { Overview } from "./image/overview";
+import { insetOf } from "./image/regions";
+import { type Candidate, lengthOf } from "./locate/candidates";
+import { frameBetween, toFrame } from "./math/geometry";
+import { mean } from "./math/numbers";
+import { type KeyShape, stretchOf } from "./shape";
+import type { Trace } from "./trace/trace-key";
 
-export type Refusal = "no-key" | "several-keys" | "cut-off" | "too-small" | "blurred" | "low-contrast";
+export type Refusal = "no-key" | "cut-off" | "covered" | "too-small" | "blurred" | "low-contrast";
 
-/** Less like a key than this, a blob is not measured. */
-export const LEAST_LIKENESS = 0.1;
-/** Something that is less like a key than this, and has no plain edge either, is the table's grain or a shadow. */
-export const DOUBTFUL_LIKENESS = 0.5;
-/** Pixels. On a shorter blade, one step of a cut is under a pixel and a half. */
-const SHORTEST_BLADE = 110;
-/** A second key looks at least this much like one, and is at least this share of the first one's size. */
-const RIVAL = { likeness: 0.5, size: 0.6 };
-const LEAST_SHARPNESS = 0.1;
-/** Levels out of 255. */
-const LEAST_CONTRAST = 1.5;
-/** A photo whose light spans less than this logarithm is searched again, this many times stronger. */
-const FAINT_RANGE = 0.25;
-const FAINT_GAIN = 6;
-const LEAST_CLARITY = 0.78;
+/** The photo can be used, but is worth a retake if it is to stand for a key. */
+export type Doubt = "faint-edge" | "partly-covered";
 
-const bladeLengthOf = ({ limb }: Candidate) => distance(limb.neck, limb.tip);
-
-function isSecondKey(other: Candidate, first: Candidate) {
-	const span = bladeLengthOf(first);
-	const apart =
-		Math.min(distance(other.limb.tip, first.limb.tip), distance(other.limb.neck, first.limb.neck)) > 0.4 * span;
-	return (
-		apart &&
-		other.likeness > RIVAL.likeness &&
-		bladeLengthOf(other) > RIVAL.size * span &&
-		other.limb.width < 1.6 * first.limb.width
-	);
+/** One thing that a traced key is tested for. It fails if `value` is under `least`. */
+export interface Check {
+	name: string;
+	value: number;
+	least: number;
+	fault: Refusal | Doubt;
 }
 
-function showsFaintKey(overview: Overview) {
-	if (quantile(overview.light, 0.99) - quantile(overview.light, 0.01) > FAINT_RANGE) return false;
-	const stronger = CHANNELS.map((channel) => [channel, overview[channel].map((value) => value * FAINT_GAIN)]);
-	return locateKeys({ ...overview, ...Object.fromEntries(stronger) })[0]?.likeness > DOUBTFUL_LIKENESS;
-}
-
-/** What can be told from where the key lies, before it is traced. */
-export function faultInPlacing([first, ...others]: Candidate[], overview: Overview): Refusal | undefined {
-	if (!first || first.likeness < LEAST_LIKENESS) return showsFaintKey(overview) ? "low-contrast" : "no-key";
-	if (others.some((other) => other.mask === first.mask && isSecondKey(other, first))) return "several-keys";
-	if (first.leavesPhoto) return "cut-off";
-	return bladeLengthOf(first) < SHORTEST_BLADE ? "too-small" : undefined;
-}
-
-const STATIONS = 32;
-const STEPS_PER_BLADE = 130;
+/** In blade lengths from the neck: no key is cut nearer to its head. */
+const FIRST_CUT = 0.2;
+const LEAST_KEY_ODDS = 4;
 const WIDE_STEP = 4;
-const ALONG = 3;
 
-/** Across the blade. Sharpness is the change over one step beside that over four: 1/4 for hard edges, 1/16 for ramps. */
-function crossSections({ width, height, data }: Pixels, { neck, tip, bladeWidth }: PosedKey) {
-	const frame = frameBetween(neck, tip, STEPS_PER_BLADE);
-	const reach = Math.ceil((0.8 * bladeWidth * STEPS_PER_BLADE) / distance(neck, tip));
-	const line = new Float32Array(2 * reach);
+/** The change across the blade over one pixel beside that over four: 1/4 for hard edges, 1/16 for ramps. */
+function sharpnessOf({ width, height, data }: Pixels): number {
+	const green = (x: number, y: number) =>
+		data[4 * (y * width + x) + 1] + data[4 * (y * width + x) + 5] + data[4 * (y * width + x) + 9];
 	let narrow = 0;
-	let wide = 0;
-	for (let station = 0; station < STATIONS; station++) {
-		for (let n = 0; n < line.length; n++) {
-			line[n] = 0;
-			// A few pixels along the blade, which leaves its edges and grooves but not the sensor's noise.
-			for (let along = 0; along < ALONG; along++) {
-				const { x, y } = toPhoto(frame, STEPS_PER_BLADE * (0.1 + (0.8 * station) / STATIONS) + along, n - reach);
-				if (x >= 0 && y >= 0 && x < width && y < height) line[n] += data[4 * ((y | 0) * width + (x | 0)) + 1];
-			}
-			if (n < WIDE_STEP) continue;
+	let wide = 1;
+	for (let x = Math.round(0.4 * width); x < 0.85 * width; x += 4) {
+		const line = Array.from({ length: height / 2 }, (_, n) => green(x, height / 4 + n));
+		for (let n = WIDE_STEP; n < line.length; n++) {
 			narrow += (line[n] - line[n - 1]) ** 2;
 			wide += (line[n] - line[n - WIDE_STEP]) ** 2;
 		}
 	}
-	return { sharpness: narrow / (wide || 1), contrast: Math.sqrt(wide / STATIONS / line.length) / ALONG };
+	return narrow / wide;
 }
 
-/** What shows only once the key has been traced. */
-export function faultInDetail(pixels: Pixels, key: PosedKey, clarity: number, likeness: number): Refusal | undefined {
-	if (clarity < LEAST_CLARITY && likeness < DOUBTFUL_LIKENESS) return "no-key";
-	const { x, y } = key.tip;
-	if (Math.min(x, y, pixels.width - 1 - x, pixels.height - 1 - y) < 1) return "cut-off";
-	const { sharpness, contrast } = crossSections(pixels, key);
-	if (contrast < LEAST_CONTRAST) return "low-contrast";
-	if (sharpness < LEAST_SHARPNESS) return "blurred";
-	return clarity < LEAST_CLARITY ? "low-contrast" : undefined;
+/** Refusals come first, each before those that it would also cause. */
+export function checksOf({ likelihood }: Candidate, trace: Trace, { edges }: KeyShape, picture: Size): Check[] {
+	const frame = frameBetween(trace.neck, trace.tip);
+	const sides = trace.sides.map((side) => side.filter((point) => toFrame(frame, point).x > FIRST_CUT));
+	const least = (measure: (side: (typeof sides)[number]) => number) => Math.min(...sides.map(measure)) || 0;
+	const inFrame =
+		least((side) => Math.min(...[...side, trace.tip].map((point) => insetOf(point, picture)))) / lengthOf(trace);
+	const shown = least((side) => mean(side.map(({ hidden }) => +(hidden < 0.5))));
+	const clarity = least((side) => mean(side.filter(({ hidden }) => hidden < 0.5).map((point) => point.clarity)));
+	const cutsClarity = mean(stretchOf(edges[0].trust, FIRST_CUT, 1).filter((trust) => trust > 0));
+	const sharpness = sharpnessOf(trace.strip);
+	const unclear = sharpness < 0.1 ? "blurred" : "low-contrast";
+	return [
+		{ name: "log-odds of a key", value: trace.key + Math.log(likelihood), least: LEAST_KEY_ODDS, fault: "no-key" },
+		{ name: "room round the blade, in its lengths", value: inFrame, least: 0.012, fault: "cut-off" },
+		{ name: "blade in pixels", value: lengthOf(trace), least: 70, fault: "too-small" },
+		{ name: "share of the edge in view", value: shown, least: 0.7, fault: "covered" },
+		{ name: "sharpness", value: sharpness, least: 0.075, fault: "blurred" },
+		{ name: "clarity of the edge", value: clarity, least: 0.3, fault: unclear },
+		{ name: "share of the edge in view", value: shown, least: 0.97, fault: "partly-covered" },
+		{ name: "clarity of the cuts", value: cutsClarity, least: 0.6, fault: "faint-edge" },
+	];
 }
+
+export const firstFailed = (checks: Check[]) => checks.find(({ value, least }) => !(value >= least));

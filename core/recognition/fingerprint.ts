@@ -1,5 +1,5 @@
 /** Raise this whenever a photo's fingerprint would change: signatures of different versions cannot be compared. */
-export const FINGERPRINT_VERSION = 1;
+export const FINGERPRINT_VERSION = 2;
 export const FINGERPRINT_LENGTH = 256;
 
 export interface Signature {

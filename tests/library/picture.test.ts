@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { measuredKeyOf } from "@/core/library/measure-photos";
 import { cutOut, keepWhole } from "@/core/library/new-photo";
-import { wholeOf } from "@/core/library/open-picture";
+import { wholeOf } from "@/core/recognition/image/regions";
 import { distance } from "@/core/recognition/math/geometry";
 import { readKeys, readStoredKey } from "@/core/recognition/read-key";
 import { openTestLibrary } from "@/tests/support/library";

@@ -1,19 +1,22 @@
-import { readdirSync, readFileSync } from "node:fs";
-import { join } from "node:path";
 import sharp from "sharp";
-import { decodeJpeg } from "@/core/recognition/image/pixels";
-import { readKey } from "@/core/recognition/read-key";
+import { readKeys } from "@/core/recognition/read-key";
+import { findIn, fixtureJpeg } from "@/tests/support/photos";
+import { openPicture } from "@/tools/node/picture";
 
-const FOLDER = join(__dirname, "../fixtures/photos");
-
-export const NAMES = readdirSync(FOLDER).flatMap((file) => /^(.+)\.jpg$/.exec(file)?.[1] ?? []);
-export const pathOf = (name) => join(FOLDER, `${name}.jpg`);
-export const jpegOf = (name) => readFileSync(pathOf(name));
-export const read = (name) => readKey(decodeJpeg(jpegOf(name)));
+export const read = async (name) => (await findIn(name)).key.reading;
 
 /** A fixture as sharp changes it. */
 export const altered = (name, change) =>
-	change(sharp(jpegOf(name)))
+	change(sharp(fixtureJpeg(name)))
 		.jpeg({ quality: 88 })
 		.toBuffer();
-export const readAltered = async (name, change) => readKey(decodeJpeg(await altered(name, change)));
+
+export const findAltered = async (name, change, options) =>
+	readKeys(await openPicture(await altered(name, change)), options);
+
+/** Paints SVG shapes over a 1024 px fixture. */
+export const drawn = (shapes) => (image) =>
+	image.composite([{ input: Buffer.from(`<svg width="1024" height="768">${shapes}</svg>`) }]);
+
+export const libraryOf = (...keyIds) =>
+	Promise.all(keyIds.map(async (keyId) => ({ ...(await read(`${keyId}-library`)).signature, keyId })));

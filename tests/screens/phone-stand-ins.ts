@@ -94,6 +94,5 @@ globalThis.setTimeout = Object.assign((call, delay, ...values) => {
 }, realTimeout);
 
 // As on a phone's Buffer. Libraries take one without it for Node's, and then expect Node's TextDecoder too.
-Buffer.TYPED_ARRAY_SUPPORT = true;
-// Every test file in this process shares the one Buffer.
-afterAll(() => delete Buffer.TYPED_ARRAY_SUPPORT);
+// Node's own is left alone, as every test file in this process shares it.
+globalThis.Buffer = new Proxy(Buffer, { get: (own, name) => name === "TYPED_ARRAY_SUPPORT" || own[name] });

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { decode, encode } from "jpeg-js";
-import { wholeOf, withPicture } from "@/core/library/open-picture";
+import { withPicture } from "@/core/library/open-picture";
+import { wholeOf } from "@/core/recognition/image/regions";
 import { loadPicture } from "@/device/picture";
 import { openShot } from "@/device/shot";
 import { shrinkImage } from "@/device/shrink-image";

@@ -1,21 +1,13 @@
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
-import { decodeJpeg } from "@/core/recognition/image/pixels";
-import { readKey } from "@/core/recognition/read-key";
+import { findIn, fixtureJpeg } from "@/tests/support/photos";
 
-export const photo = (name) => readFileSync(join(__dirname, "../fixtures/photos", `${name}.jpg`));
-
-async function signatureOf(jpeg) {
-	const reading = await readKey(decodeJpeg(jpeg));
-	return reading.ok ? reading.signature : null;
-}
+export const photo = fixtureJpeg;
 
 /** The fingerprints of some keys' library photos, as the API takes them. */
 export const fingerprintsOf = (...keyIds) =>
 	Promise.all(
 		keyIds.map(async (keyId) => ({
 			keyId,
-			fingerprint: [...(await signatureOf(photo(`${keyId}-library`))).fingerprint],
+			fingerprint: [...(await findIn(`${keyId}-library`)).key.reading.signature.fingerprint],
 		})),
 	);
 

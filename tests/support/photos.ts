@@ -12,7 +12,10 @@ const finds = new Map();
 
 /** A fixture's picture and its likeliest key, read once. */
 export function findIn(name) {
-	const find = async (picture) => ({ picture, key: (await readKeys(picture))[0] });
+	const find = async (picture) => ({
+		picture,
+		key: (await readKeys(picture, { thorough: name.endsWith("library") }))[0],
+	});
 	if (!finds.has(name)) finds.set(name, openPicture(fixtureJpeg(name)).then(find));
 	return finds.get(name);
 }

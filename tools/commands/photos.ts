@@ -18,13 +18,17 @@ import { withLibrary } from "./with-library";
 const refusal = (reason: string, cause?: unknown) =>
 	new Failure(reason, `The photo was refused: ${reason}.`, { cause });
 
-const openFile = async (file: string) =>
+export const openFile = async (file: string) =>
 	openPicture(await readFile(file).catch((error) => Promise.reject(refusal("unreadable-file", error))));
 
 /** Prints one JSON line a photo: what `describe` makes of it, or why it was refused. */
 async function printEach(files: string[], describe: (picture: OpenPicture, file: string) => Promise<object>) {
-	for (const file of files) {
-		const line = await withPicture(openFile(file), (picture) => describe(picture, file)).catch((error) =>
+	let next = openFile(files[0]);
+	for (const [index, file] of files.entries()) {
+		const opening = next;
+		// The next photo is decoded on another thread meanwhile. Its failure is met in its turn.
+		if (index + 1 < files.length) (next = openFile(files[index + 1])).catch(() => undefined);
+		const line = await withPicture(opening, (picture) => describe(picture, file)).catch((error) =>
 			error instanceof Failure ? { refused: error.kind } : Promise.reject(error),
 		);
 		console.log(JSON.stringify({ file, ...line }));
@@ -32,7 +36,7 @@ async function printEach(files: string[], describe: (picture: OpenPicture, file:
 }
 
 async function soleKeyOf(picture: OpenPicture) {
-	const keys = await readKeys(picture);
+	const keys = await readKeys(picture, { thorough: true });
 	if (showsSeveralKeys(keys)) throw refusal("several-keys");
 	const [key] = keys;
 	if (!key?.reading.ok) throw refusal(refusalOf(keys));
@@ -44,9 +48,8 @@ async function fingerprint(picture: OpenPicture) {
 	return { fingerprint: Array.from(signature.fingerprint), hash64: signature.hash64 };
 }
 
-async function add(library: Library, picture: OpenPicture, file: string) {
+export async function addKeyFrom(library: Library, picture: OpenPicture, label: string) {
 	const { photo } = await cutOut(library, picture, await soleKeyOf(picture));
-	const label = parse(file).name;
 	const fields = { label, code: null, quantity: 1, tags: [], notes: null };
 	const draft = { ...fields, id: library.newId(), photos: [photo], primaryPhotoId: null };
 	try {
@@ -93,7 +96,9 @@ export function addPhotoCommands(program: Command): void {
 		.command("add")
 		.description("save a key for each photo, labelled with the file's name, and print its possible duplicates")
 		.argument("<photos...>", "photos of one key each")
-		.action(withMeasuredLibrary(add, { create: true }));
+		.action(
+			withMeasuredLibrary((library, picture, file) => addKeyFrom(library, picture, parse(file).name), { create: true }),
+		);
 
 	program
 		.command("identify")

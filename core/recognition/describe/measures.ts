@@ -1,44 +1,96 @@
-import { clamp, dot } from "@/core/recognition/math/numbers";
+import { bendsOf, mean, median, quantile, ramp } from "@/core/recognition/math/numbers";
+import { BLADE_SPANS, HEAD_SPANS, type Profile, SPANS, stationsOf } from "./profile";
+import type tuning from "./tuning.json";
 
-/** One way of reading a key, as a point whose distance from another's says how unlike the two keys are. */
-export interface View {
-	measures: Float64Array;
-	weight: number;
+/** Fitted by `keys fit`. */
+export type Tuning = typeof tuning;
+
+/** A profile, parted into what the locksmith cut and what the blank came with. Both are in blade lengths. */
+export interface Measures {
+	/** Each edge's ups and downs, less its mean height, which shadows and the edge's wall move. */
+	cuts: Float64Array;
+	/** The head's widths, and the heights of the shoulder, the blade and the point. */
+	blank: number[];
+	/** From 0 for a straight blade to 1 for one with plain cuts. */
+	cutness: number;
 }
 
-export const MEASURES = 35;
+/** Runs of the blade's spans that belong to the blank: three at the shoulder, and the point. */
+const BLANK_RUNS = [
+	[0, 2],
+	[2, 5],
+	[5, 8],
+	[BLADE_SPANS - 3, BLADE_SPANS],
+];
+export const BLANK_MEASURES = HEAD_SPANS + 2 * BLANK_RUNS.length + 1;
 
-/** Columns from neck to tip, and behind the neck. */
-export const BLADE = 192;
-export const BEHIND = 96;
+/** The depth of usual cuts, and the least that is still read as cuts. */
+const DEPTH = { usual: 0.03, least: 0.015 };
+/** The median bend of an edge that may just be cut, and of one that surely is. */
+const BEND = { faint: 0.005, plain: 0.014 };
 
-/** An edge's height is read at this many places along the cuts. */
-export const SAMPLES = 48;
-export const CUT_WAVES = 18;
+const DEEPEST_STEP = 0.085;
 
-/** The mean of an edge between two shares of the way from neck to tip. */
-export type Span = (from: number, to: number) => number;
+const knownWeights = new WeakMap<Tuning, Float64Array[]>();
 
-export function spanOf(values: Float32Array): Span {
-	const sums = new Float64Array(values.length + 1);
-	for (let i = 0; i < values.length; i++) sums[i + 1] = sums[i] + values[i];
-	function upTo(share: number) {
-		const x = clamp(BEHIND + BLADE * share + 0.5, 0, values.length - 1);
-		return sums[x | 0] + (x - (x | 0)) * values[x | 0];
-	}
-	return (from, to) => (upTo(to) - upTo(from)) / (BLADE * (to - from));
+/** What a difference in each span of the blade counts for. Shoulder and point glint and wear, and are the blank's. */
+export function cutWeights(lever: boolean, tuning: Tuning): Float64Array {
+	const { firstCut, fadeIn, back, leverGain } = tuning;
+	const both =
+		knownWeights.get(tuning) ??
+		[false, true].map((ofLever) => {
+			const stations = stationsOf(ofLever).slice(HEAD_SPANS);
+			return new Float64Array(2 * BLADE_SPANS).map((_, n) => {
+				const at = (stations[n % BLADE_SPANS] + stations[(n % BLADE_SPANS) + 1]) / 2;
+				if (ofLever) return leverGain * ramp(at, 0.3, 0.55) * (n < BLADE_SPANS ? 1 : back);
+				return (
+					ramp(at, firstCut, firstCut + fadeIn) * (n < BLADE_SPANS ? ramp(at, 0.97, 0.9) : back * ramp(at, 0.9, 0.8))
+				);
+			});
+		});
+	knownWeights.set(tuning, both);
+	return both[+lever];
 }
 
-/** Weights that fade over this many samples at each end, where a misplaced landmark does most harm. */
-export const taper = (start: number, end: number) =>
-	new Float32Array(SAMPLES).map((_, i) => Math.min(1, (i + 0.5) / start, (SAMPLES - 0.5 - i) / end));
+export function cutnessOf({ lever, heights }: Profile): number {
+	if (lever) return 1;
+	return ramp(median(bendsOf(heights.subarray(HEAD_SPANS + 10, SPANS - 3), 3)), BEND.faint, BEND.plain);
+}
 
-const WAVES = Array.from({ length: CUT_WAVES }, (_, wave) =>
-	new Float64Array(SAMPLES).map(
-		(__, i) => (Math.SQRT2 * Math.cos((Math.PI * (wave + 1) * (i + 0.5)) / SAMPLES)) / SAMPLES,
-	),
-);
+/** The top of a lever key's bit. Its two walls are far taller than any step, and would drown them. */
+export function stepsOf(heights: Float64Array): Float64Array {
+	const floor = quantile(heights, 0.9) - DEEPEST_STEP;
+	return heights.map((height) => Math.max(height, floor));
+}
 
-/** Heights as cosine waves. The wave numbered `rollOff` counts half, and finer ones, which are mostly noise, less. */
-export const wavesOf = (heights: Float64Array, count: number, rollOff: number) =>
-	WAVES.slice(0, count).map((wave, n) => dot(wave, heights) / (1 + (n / rollOff) ** 2));
+export function measuresOf(profile: Profile, tuning: Tuning): Measures {
+	const { lever, heights } = profile;
+	const weights = cutWeights(lever, tuning);
+	const cuts = new Float64Array(2 * BLADE_SPANS);
+	const blades = [0, SPANS].map((first) => heights.subarray(first + HEAD_SPANS, first + SPANS));
+	if (lever) blades[0] = stepsOf(blades[0]);
+	let squares = 0;
+	const levels = blades.map((blade, side) => {
+		let sum = 0;
+		let total = 0;
+		for (let span = 0, n = side * BLADE_SPANS; span < BLADE_SPANS; span++, n++) {
+			sum += blade[span] * weights[n] * weights[n];
+			total += weights[n] * weights[n];
+		}
+		for (let span = 0, n = side * BLADE_SPANS; span < BLADE_SPANS; span++, n++) {
+			cuts[n] = (blade[span] - sum / total) * weights[n];
+			squares += cuts[n] * cuts[n];
+		}
+		return sum / total;
+	});
+	// Shallow cuts differ by less, and are also misread by less.
+	const gain = (DEPTH.usual / Math.hypot(Math.sqrt(squares / BLADE_SPANS), DEPTH.least)) ** tuning.shallowBoost;
+	for (let n = 0; n < cuts.length; n++) cuts[n] *= gain;
+
+	const blank = [tuning.width * (levels[0] + levels[1])];
+	for (let n = 0; n < HEAD_SPANS; n++) blank.push(heights[n] + heights[SPANS + n]);
+	blades.forEach((blade, side) => {
+		for (const [from, to] of BLANK_RUNS) blank.push(tuning.shoulder * (mean(blade.subarray(from, to)) - levels[side]));
+	});
+	return { cuts, blank, cutness: cutnessOf(profile) };
+}

@@ -7,8 +7,11 @@ export interface Pixels {
 	data: Uint8Array;
 }
 
-/** The longest edge of a stored photo. One step of a cut is then about four pixels. */
+/** The longest edge of a stored photo. */
 export const PHOTO_EDGE = 1024;
+
+/** A phone's image library gives files, not pixels, so they travel as a JPEG that loses next to nothing. */
+export const PIXEL_QUALITY = 0.92;
 
 // Photos are scaled before they get here, so anything far larger is a bad file, not a reason to run out of memory.
 const MAX_MEGAPIXELS = 4.2;

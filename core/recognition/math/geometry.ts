@@ -3,58 +3,40 @@ export interface Point {
 	y: number;
 }
 
-/** A turned and scaled grid on the photo. `step` is one unit along its x axis; y is a quarter turn clockwise. */
+/** A turned and scaled grid on the photo: its (0, 0), and one unit along each of its axes. */
 export interface Frame {
 	origin: Point;
-	step: Point;
-}
-
-/** A shape as its least and greatest y in each column of a frame. Both are NaN where a column misses it. */
-interface Profile {
-	top: Float32Array;
-	bottom: Float32Array;
+	along: Point;
+	across: Point;
 }
 
 export function distance(a: Point, b: Point): number {
 	return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
-/** The frame that has `from` at (0, 0) and `to` at (`units`, 0). */
-export function frameBetween(from: Point, to: Point, units: number): Frame {
-	return { origin: from, step: { x: (to.x - from.x) / units, y: (to.y - from.y) / units } };
+export function between(from: Point, to: Point, share: number): Point {
+	return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
 }
 
-export function toPhoto({ origin, step }: Frame, x: number, y: number): Point {
-	return { x: origin.x + x * step.x - y * step.y, y: origin.y + x * step.y + y * step.x };
+/** The frame that has `from` at (0, 0) and `to` at (1, 0). Its y runs a quarter turn clockwise, unless it is mirrored. */
+export function frameBetween(from: Point, to: Point, mirrored = false): Frame {
+	const along = { x: to.x - from.x, y: to.y - from.y };
+	const way = mirrored ? -1 : 1;
+	return { origin: from, along, across: { x: -way * along.y, y: way * along.x } };
 }
 
-export function toFrame({ origin, step }: Frame, point: Point): Point {
+export function toPhoto({ origin, along, across }: Frame, x: number, y: number): Point {
+	return { x: origin.x + x * along.x + y * across.x, y: origin.y + x * along.y + y * across.y };
+}
+
+export function toFrame({ origin, along, across }: Frame, point: Point): Point {
 	const dx = point.x - origin.x;
 	const dy = point.y - origin.y;
-	const area = step.x * step.x + step.y * step.y;
-	return { x: (dx * step.x + dy * step.y) / area, y: (dy * step.x - dx * step.y) / area };
+	const area = along.x * across.y - along.y * across.x;
+	return { x: (dx * across.y - dy * across.x) / area, y: (dy * along.x - dx * along.y) / area };
 }
 
-/** The same grid, counted from its point (x, y). */
-export function shiftFrame(frame: Frame, x: number, y: number): Frame {
-	return { origin: toPhoto(frame, x, y), step: frame.step };
-}
-
-/** Slices a closed outline at the frame's columns 0 to `columns` − 1. */
-export function profileOf(outline: Point[], frame: Frame, columns: number): Profile {
-	const top = new Float32Array(columns).fill(NaN);
-	const bottom = new Float32Array(columns).fill(NaN);
-	let from = toFrame(frame, outline[outline.length - 1]);
-	for (const point of outline) {
-		const to = toFrame(frame, point);
-		const left = from.x < to.x ? from : to;
-		const right = from.x < to.x ? to : from;
-		for (let x = left.x < 0 ? 0 : Math.ceil(left.x); x < right.x && x < columns; x++) {
-			const y = left.y + ((right.y - left.y) * (x - left.x)) / (right.x - left.x);
-			if (!(y >= top[x])) top[x] = y;
-			if (!(y <= bottom[x])) bottom[x] = y;
-		}
-		from = to;
-	}
-	return { top, bottom };
+/** The same frame with a unit across that is `factor` times as long. */
+export function widened(frame: Frame, factor: number): Frame {
+	return { ...frame, across: { x: frame.across.x * factor, y: frame.across.y * factor } };
 }

@@ -12,6 +12,17 @@ export function ramp(value: number, from: number, to: number): number {
 	return clamp((value - from) / (to - from), 0, 1);
 }
 
+export const probability = (logOdds: number) => 1 / (1 + Math.exp(-logOdds));
+
+/** The value between two of a list's places, and level beyond its ends. */
+export function valueAt(values: ArrayLike<number>, place: number): number {
+	const last = values.length - 1;
+	if (!(place > 0)) return values[0];
+	if (place >= last) return values[last];
+	const below = place | 0;
+	return values[below] + (place - below) * (values[below + 1] - values[below]);
+}
+
 export function mean(values: ArrayLike<number>): number {
 	let sum = 0;
 	for (let i = 0; i < values.length; i++) sum += values[i];
@@ -76,14 +87,13 @@ export function seededNormals(seed: number): () => number {
 	return () => Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());
 }
 
-/** `count` random directions of unit length, at right angles to each other within each run of `size`. */
-export function orthogonalDirections(count: number, size: number, seed: number): Float64Array[] {
+/** `size` random directions of unit length in as many dimensions, at right angles to each other. */
+export function orthogonalDirections(size: number, seed: number): Float64Array[] {
 	const normal = seededNormals(seed);
 	const directions: Float64Array[] = [];
-	for (let n = 0; n < count; n++) {
+	for (let n = 0; n < size; n++) {
 		const direction = new Float64Array(size).map(normal);
-		for (let earlier = n - (n % size); earlier < n; earlier++) {
-			const other = directions[earlier];
+		for (const other of directions) {
 			const overlap = dot(direction, other);
 			for (let i = 0; i < size; i++) direction[i] -= overlap * other[i];
 		}
@@ -98,4 +108,35 @@ export function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
 	let sum = 0;
 	for (let i = 0, size = a.length; i < size; i++) sum += a[i] * b[i];
 	return sum;
+}
+
+/** Solves `matrix` × x = `vector` in place, for a symmetric positive matrix of which the upper half is given. */
+export function solve(matrix: Float64Array, vector: Float64Array): Float64Array {
+	const size = vector.length;
+	for (let pivot = 0; pivot < size; pivot++) {
+		for (let row = pivot + 1; row < size; row++) {
+			const factor = matrix[pivot * size + row] / matrix[pivot * size + pivot];
+			for (let column = row; column < size; column++)
+				matrix[row * size + column] -= factor * matrix[pivot * size + column];
+			vector[row] -= factor * vector[pivot];
+		}
+	}
+	for (let row = size - 1; row >= 0; row--) {
+		for (let column = row + 1; column < size; column++) vector[row] -= matrix[row * size + column] * vector[column];
+		vector[row] /= matrix[row * size + row];
+	}
+	return vector;
+}
+
+/** The first of the items that measures most. There must be one. */
+export function highest<Item>(items: readonly Item[], measure: (item: Item) => number): Item {
+	const measures = items.map(measure);
+	return items[Math.max(0, measures.indexOf(Math.max(...measures)))];
+}
+
+/** How far each value's two neighbours at `reach`, together, lie off the straight line through it. */
+export function bendsOf(values: ArrayLike<number>, reach: number): Float32Array {
+	const bends = new Float32Array(values.length - 2 * reach);
+	for (let n = 0; n < bends.length; n++) bends[n] = Math.abs(values[n] - 2 * values[n + reach] + values[n + 2 * reach]);
+	return bends;
 }

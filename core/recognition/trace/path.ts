@@ -1,77 +1,53 @@
-import { APRON, type Band } from "./bands";
-import type { Evidence } from "./evidence";
-import type { Point } from "@/core/recognition/math/geometry";
-import { SLENDER } from "@/core/recognition/locate/likeness";
+/** The log-odds that a path gives up for each cell that it rises or falls. It stops an edge hopping to a shadow and back. */
+const CLIMB = 0.4;
+/** Cells to either side of a peak that still speak for the same place. */
+const PEAK_REACH = 2;
+/** Log-odds this far under the peak's add nothing. */
+const NEGLIGIBLE = 8;
 
-/** The cheapest way along one side of the key to every cell of its band. */
-interface Paths {
-	costs: Float32Array;
-	/** For each cell, how far back in the strip the cell before it lies. 0 where a path starts. */
-	steps: Int16Array;
+/** The cell in each column that makes the likeliest unbroken line, by Viterbi's method. */
+export function likeliestPath(columns: Float32Array[]): number[] {
+	const rows = columns[0].length;
+	const totals = new Float32Array(rows);
+	const cameFrom = columns.map((odds) => {
+		const from = new Uint8Array(rows);
+		for (let row = 1; row < rows; row++) {
+			const falling = totals[row - 1] - CLIMB;
+			from[row] = falling > totals[row] ? from[row - 1] : row;
+			if (falling > totals[row]) totals[row] = falling;
+		}
+		for (let row = rows - 1, below = -Infinity; row >= 0; row--) {
+			const rising = below - CLIMB;
+			if (rising > totals[row]) from[row] = from[row + 1];
+			below = rising > totals[row] ? rising : totals[row];
+			totals[row] = below + odds[row];
+		}
+		return from;
+	});
+	const path = [totals.indexOf(Math.max(...totals))];
+	for (let column = columns.length - 1; column > 0; column--) path.push(cameFrom[column][path[path.length - 1]]);
+	return path.reverse();
 }
 
-const UNREACHED = 1e9;
-/** What a step costs where there is no edge. A sure edge refunds 1, so a path gains by following one into a cut. */
-const TOLL = 0.85;
-/** Cuts slope. Dearer upright steps keep a path from dropping into a groove and climbing out again. */
-const UPRIGHT_TOLL = TOLL + 0.4;
-/** The share of the refund that is lost by crossing an edge instead of running along it. */
-const CROSSING = 0.5;
-
-/** `area` is what a path gains for each cell of metal that it takes in, and loses for each of surface. */
-export function cheapestPaths(
-	{ edge, normalAlong, normalInward, metal }: Evidence,
-	{ rows, outer, inner, length, width }: Band,
-	area: number,
-): Paths {
-	const costs = new Float32Array(edge.length).fill(UNREACHED);
-	const steps = new Int16Array(edge.length);
-	const [toll, crossing] = [TOLL, CROSSING];
-	// A lever key has no grooves, and its cuts are upright.
-	const uprightToll = length / width > SLENDER ? TOLL : UPRIGHT_TOLL;
-	for (let column = APRON; column < outer.length - APRON; column++) {
-		const first = column * rows + outer[column];
-		const last = column * rows + inner[column];
-		let enclosed = 0;
-		for (let i = last; i >= first; i--) {
-			const here = area * metal[i];
-			enclosed += here;
-			const e = edge[i];
-			const slant = crossing * e * normalInward[i];
-			let best = costs[i - rows] + toll - e + crossing * e * normalAlong[i];
-			let step = rows;
-			const diagonal = 1.414 * (toll - e + 0.5 * crossing * e);
-			const inwards = costs[i - rows - 1] + diagonal + 1.414 * slant;
-			const outwards = costs[i - rows + 1] + diagonal - 1.414 * slant;
-			if (inwards < best) {
-				best = inwards;
-				step = rows + 1;
-			}
-			if (outwards < best) {
-				best = outwards;
-				step = rows - 1;
-			}
-			if (column === APRON) best = step = 0;
-			best -= enclosed - 0.5 * here;
-			const climbing = costs[i + 1] + uprightToll - e + crossing * e * (1 - normalAlong[i]);
-			costs[i] = climbing < best ? climbing : best;
-			steps[i] = climbing < best ? -1 : step;
-		}
-		for (let i = first + 1; i <= last; i++) {
-			const dropping = costs[i - 1] + uprightToll - edge[i] + crossing * edge[i] * (1 - normalAlong[i]);
-			if (dropping >= costs[i] || steps[i - 1] === -1) continue;
-			costs[i] = dropping;
-			steps[i] = 1;
-		}
+/** The place near a cell that log-odds point to, and from 0 to 1 how clearly they point there and nowhere else. */
+export function peakAround(logOdds: Float32Array, cell: number) {
+	const level = logOdds[cell];
+	let total = 0;
+	let near = 0;
+	let moment = 0;
+	let squares = 0;
+	for (let n = 0; n < logOdds.length; n++) {
+		if (logOdds[n] < level - NEGLIGIBLE) continue;
+		const odds = Math.exp(logOdds[n] - level);
+		total += odds;
+		if (Math.abs(n - cell) > PEAK_REACH) continue;
+		near += odds;
+		moment += odds * (n - cell);
+		squares += odds * (n - cell) ** 2;
 	}
-	return { costs, steps };
-}
-
-/** The path that ends at the inner rim of `column`, from its start, as (column, row). */
-export function followPath({ steps }: Paths, { rows, inner }: Band, column: number): Point[] {
-	const points: Point[] = [];
-	for (let i = column * rows + inner[column]; ; i -= steps[i]) {
-		points.push({ x: (i / rows) | 0, y: i % rows });
-		if (steps[i] === 0) return points.reverse();
-	}
+	const offset = moment / near;
+	// Even a sure place is shared between two cells, which spreads it by this much.
+	const share = Math.abs(offset) % 1;
+	const spread = Math.max(0, squares / near - offset * offset - share * (1 - share));
+	return { place: cell + offset, clarity: near / total / (1 + 2 * spread) };
 }

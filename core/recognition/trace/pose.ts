@@ -1,110 +1,129 @@
+import { type Frame, frameBetween, toFrame, toPhoto } from "@/core/recognition/math/geometry";
+import { bendsOf, clamp, dot, fitLine, type Line, mean, median, quantile, ramp } from "@/core/recognition/math/numbers";
 import {
-	distance,
-	type Frame,
-	frameBetween,
-	type Point,
-	profileOf,
-	shiftFrame,
-	toPhoto,
-} from "@/core/recognition/math/geometry";
-import { clamp, fitLine, type Line, mean, median, quantile, ramp } from "@/core/recognition/math/numbers";
-import { longestRun, type Sketch } from "@/core/recognition/locate/sketch";
+	alongAt,
+	COLUMNS,
+	COLUMNS_PER_BLADE,
+	type Edge,
+	flipShape,
+	type KeyShape,
+	OUTWARD,
+	stretchOf,
+} from "@/core/recognition/shape";
+import type { EdgePoint, Trace } from "./trace-key";
 
-/** A key in its standard pose: `neck` and `tip` are the landmarks that every photo of it is lined up by. */
-export interface PosedKey extends Sketch {
-	/** The blade's median width, in photo pixels. */
-	bladeWidth: number;
-	/** From 0 to 1, how certain it is that the cuts are on top when the tip points right. A half if both edges are alike. */
-	cutsOnTop: number;
-}
+/** The stretch of the blade that sets its direction: clear of the shoulder and the point. */
+const SHAFT = { from: 0.3, to: 0.86 };
+/** The roughness of an edge that is really straight, in blade lengths. */
+const LEAST_ROUGHNESS = 0.0012;
+/** Cuts bend an edge this much over this many columns, along much of the blade. A step or a taper bends it in few places. */
+const CUTS = { bend: 0.0052, reach: 8 };
+/** The logarithm of how much rougher one edge must be, for the other alone to set the direction. */
+const SURELY_ROUGHER = 1;
+/** A lever key is taken for one by the tracer with these log-odds, and its bit is this many times as wide as its shaft. */
+const LEAST_LEVER = -2;
+const LEAST_BIT = 1.7;
+/** An edge that shows at all is trusted this much, so that 0 can mean hidden. */
+const LEAST_TRUST = 0.1;
 
-const COLUMNS_PER_BLADE = 160;
-const HEAD_COLUMNS = 112;
-const COLUMNS = HEAD_COLUMNS + COLUMNS_PER_BLADE + 64;
-/** A head is at least this many blade widths across; beyond the second figure, its size does not move the neck. */
-const HEAD_WIDTHS = { least: 1.6, most: 4 };
-/** The neck lies between these shares of the way from the blade's width to the head's. */
-const NECK_RISE = { from: 0.35, to: 0.85 };
-/** The tip lies between these shares of the blade's width. */
-const TIP_WIDTH = { from: 0.3, to: 0.65 };
-/** The roughness of an edge that is really straight, in blade widths. */
-const LEAST_ROUGHNESS = 0.006;
-/** The logarithm of how much rougher one edge must be, for it to be the cut one beyond doubt. */
-const SURELY_ROUGHER = 1.22;
-
-/** Finds the blade's direction and landmarks on an outline, or nothing if it is not a blade with a head. */
-export function poseKey(sketch: Sketch): PosedKey | undefined {
-	const first = poseOnce(sketch);
-	return first && poseOnce(first);
-}
-
-function poseOnce({ outline, neck, tip }: Sketch): PosedKey | undefined {
-	const frame: Frame = shiftFrame(frameBetween(neck, tip, COLUMNS_PER_BLADE), -HEAD_COLUMNS, 0);
-	const { top, bottom } = profileOf(outline, frame, COLUMNS);
-	const widths = top.map((y, x) => bottom[x] - y || 0);
-	let end = COLUMNS - 1;
-	while (end > 0 && widths[end] === 0) end--;
-	if (end < HEAD_COLUMNS + COLUMNS_PER_BLADE / 3) return undefined;
-	const width = median(widths.subarray(HEAD_COLUMNS, end));
-	const [narrowFrom] = longestRun(
-		widths.subarray(0, end).map((value) => value || Infinity),
-		HEAD_WIDTHS.least * width,
-	);
-	const headWidth = quantile(widths.subarray(Math.max(0, Math.round(narrowFrom - 2.2 * width)), narrowFrom), 1);
-	if (!(headWidth > HEAD_WIDTHS.least * width)) return undefined;
-
-	// Each landmark is the mean of many crossings, which moves smoothly where a single one could jump.
-	const rise = Math.min(headWidth, HEAD_WIDTHS.most * width) - width;
-	const neckX = meanCrossing(widths, narrowFrom + 4, width + NECK_RISE.from * rise, width + NECK_RISE.to * rise);
-	const tipX = meanCrossing(widths, end + 1, TIP_WIDTH.from * width, TIP_WIDTH.to * width);
-	const length = tipX - neckX;
-	if (!(length > 1.2 * width)) return undefined;
-
-	const from = Math.round(neckX + 0.25 * length);
-	const to = Math.round(neckX + 0.88 * length);
-	const upper = straightEdge(top.subarray(from, to), width);
-	const lower = straightEdge(bottom.subarray(from, to), width);
-	const cutsOnTop = ramp(
-		Math.log((upper.roughness + LEAST_ROUGHNESS) / (lower.roughness + LEAST_ROUGHNESS)),
-		-SURELY_ROUGHER,
-		SURELY_ROUGHER,
-	);
-	const slope = cutsOnTop * lower.slope + (1 - cutsOnTop) * upper.slope;
-	const half = (to - from) / 2;
-	const middle = (upper.offset + lower.offset + (upper.slope + lower.slope) * half) / 2;
-	const along = (x: number): Point => toPhoto(frame, x, middle + slope * (x - from - half));
-	const unit = distance(neck, tip) / COLUMNS_PER_BLADE;
-	return { outline, neck: along(neckX), tip: along(tipX), bladeWidth: width * unit, cutsOnTop };
-}
-
-const LEVELS = 9;
-
-/** Going from `start` towards the head, where the width first reaches each level from `low` to `high`, on average. */
-function meanCrossing(widths: Float32Array, start: number, low: number, high: number): number {
-	let x = clamp(start, 1, widths.length - 1);
-	let sum = 0;
-	for (let n = 0; n < LEVELS; n++) {
-		const level = low + ((high - low) * n) / (LEVELS - 1);
-		while (x > 1 && widths[x - 1] < level) x--;
-		sum += x - clamp((level - widths[x]) / (widths[x - 1] - widths[x]) || 0, 0, 1);
+/** A traced side at a frame's columns. Behind the head it lies on the centre line. */
+function edgeOf(side: EdgePoint[], frame: Frame, outward: number): Edge {
+	const points = side.map((point) => toFrame(frame, point));
+	const trustOf = ({ clarity, hidden }: EdgePoint) =>
+		hidden > 0.5 ? 0 : Math.max(LEAST_TRUST, clarity * (1 - hidden));
+	const heights = new Float32Array(COLUMNS);
+	const trust = new Float32Array(COLUMNS).fill(trustOf(side[0]));
+	for (let column = 0, n = 0; column < COLUMNS; column++) {
+		const x = alongAt(column);
+		if (x < points[0].x) continue;
+		while (n < points.length - 2 && points[n + 1].x < x) n++;
+		const share = clamp((x - points[n].x) / (points[n + 1].x - points[n].x) || 0, 0, 1);
+		heights[column] = outward * (points[n].y + share * (points[n + 1].y - points[n].y));
+		trust[column] = trustOf(side[n + Math.round(share)]);
 	}
-	return sum / LEVELS;
+	return { heights, trust };
 }
 
-/** The line that most of an edge follows, and how far the edge strays from it, in blade widths. */
-function straightEdge(edge: Float32Array, width: number): Line & { roughness: number } {
-	let line = { offset: median(edge), slope: 0 };
-	const strays = () => edge.map((y, x) => Math.abs(y - line.offset - line.slope * x) / width || 0);
-	for (const tolerance of [0.05, 0.03, 0.02, 0.015]) {
+/** One edge from several traces of it. The surest has most say, so a trace that followed a shadow drags it little. */
+function pooled(edges: Edge[]): Edge {
+	if (edges.length === 1) return edges[0];
+	const heights = new Float32Array(COLUMNS);
+	const trust = heights.map((_, column) => {
+		const says = edges.map((edge) => edge.trust[column] ** 4 + 1e-6);
+		const meanOf = (part: keyof Edge) =>
+			dot(
+				says,
+				edges.map((edge) => edge[part][column]),
+			) /
+			(says.length * mean(says));
+		heights[column] = meanOf("heights");
+		return meanOf("trust");
+	});
+	return { heights, trust };
+}
+
+/** The line that most of an edge follows along the shaft, and how far the edge strays from it. */
+function straightEdge(edge: Edge): Line & { roughness: number } {
+	const [heights, trust] = [edge.heights, edge.trust].map((values) => stretchOf(values, SHAFT.from, SHAFT.to));
+	let line = { offset: median(heights), slope: 0 };
+	const strays = () => heights.map((height, x) => Math.abs(height - line.offset - line.slope * x));
+	for (const tolerance of [0.015, 0.008, 0.005, 0.004]) {
 		line = fitLine(
-			edge,
-			strays().map((stray, x) => (Number.isNaN(edge[x]) ? 0 : 1 / (1 + (stray / tolerance) ** 2))),
+			heights,
+			strays().map((stray, x) => (trust[x] + 0.01) / (1 + (stray / tolerance) ** 2)),
 		);
 	}
-	// Averaged over a short run, so that the ragged rim of a shadow does not pass for cuts.
-	const run = Math.round(0.2 * width) + 1;
-	const off = edge.map((y, x) => (y - line.offset - line.slope * x) / width || 0);
-	const strayed = off.subarray(run).map((_, x) => Math.abs(mean(off.subarray(x, x + run))));
-	// Not the mean: a straight edge whose trace dips into a groove for a while is still the straight one.
-	return { ...line, roughness: quantile(strayed, 0.6) };
+	return { ...line, roughness: mean(strays().map((stray, x) => stray * trust[x])) / (mean(trust) || 1) };
+}
+
+function trustedBend(edge: Edge): number {
+	const [heights, trust] = [edge.heights, edge.trust].map((values) => stretchOf(values, SHAFT.from, 0.92));
+	const trusted = (bend: number, n: number) =>
+		bend * Math.min(trust[n], trust[n + CUTS.reach], trust[n + 2 * CUTS.reach]);
+	return quantile(bendsOf(heights, CUTS.reach).map(trusted), 0.6);
+}
+
+export const showsCuts = (edge: Edge) => trustedBend(edge) > CUTS.bend;
+
+function hasBit([upper, lower]: Edge[]): boolean {
+	const widths = upper.heights.map((height, column) => height + lower.heights[column]);
+	return quantile(stretchOf(widths, 0.5, 1), 0.85) > LEAST_BIT * median(stretchOf(widths, 0.1, 0.6));
+}
+
+/** Lays one or more traces of a key along its blade's own direction, cuts on top. */
+export function poseKey(traces: Trace[]): KeyShape {
+	const [neck, tip] = (["neck", "tip"] as const).map((end) => ({
+		x: mean(traces.map((trace) => trace[end].x)),
+		y: mean(traces.map((trace) => trace[end].y)),
+	}));
+	const lever = mean(traces.map((trace) => trace.lever));
+	const edgesIn = (frame: Frame) =>
+		OUTWARD.map((outward, n) => pooled(traces.map(({ sides }) => edgeOf(sides[n], frame, outward))));
+	let ends = [neck, tip];
+	let lines: ReturnType<typeof straightEdge>[] = [];
+	for (let round = 0; round < 2; round++) {
+		const frame = frameBetween(ends[0], ends[1]);
+		const [upper, lower] = (lines = edgesIn(frame).map(straightEdge));
+		const rougher = Math.log((upper.roughness + LEAST_ROUGHNESS) / (lower.roughness + LEAST_ROUGHNESS));
+		const cutsOnTop = ramp(rougher, -SURELY_ROUGHER, SURELY_ROUGHER);
+		const slope = (cutsOnTop * lower.slope - (1 - cutsOnTop) * upper.slope) * COLUMNS_PER_BLADE;
+		const half = (SHAFT.to - SHAFT.from) / 2;
+		const middle = (lower.offset - upper.offset + (lower.slope - upper.slope) * half * COLUMNS_PER_BLADE) / 2;
+		const centre = [0, 1].map((x) => toPhoto(frame, x, middle + slope * (x - SHAFT.from - half)));
+		const level = frameBetween(centre[0], centre[1]);
+		ends = [neck, tip].map((end) => toPhoto(level, toFrame(level, end).x, 0));
+	}
+	const edges = edgesIn(frameBetween(ends[0], ends[1]));
+	const shape: KeyShape = {
+		kind: lever > LEAST_LEVER && hasBit(edges) ? "lever" : edges.some(showsCuts) ? "cut" : "uncut",
+		pose: { shoulder: ends[0], tip: ends[1], mirrored: false },
+		edges,
+	};
+	// A back that is lost in shadow wavers as cuts do, but faintly. Of two cut edges, the clearer is the one to keep.
+	const [upper, lower] = edges.map((edge, side) =>
+		shape.kind === "lever"
+			? lines[side].roughness
+			: trustedBend(edge) * mean(stretchOf(edge.trust, SHAFT.from, SHAFT.to)) ** 2,
+	);
+	return upper >= lower ? shape : flipShape(shape);
 }

@@ -1,64 +1,71 @@
-import { APRON, type Band } from "./bands";
-import { emptyPlanes, LOG_OF_QUARTERS, type Planes } from "@/core/recognition/image/colour";
-import { toPhoto } from "@/core/recognition/math/geometry";
+import type { Picture, Region } from "@/core/recognition/image/picture";
 import type { Pixels } from "@/core/recognition/image/pixels";
-import { type Surface, surfaceAt } from "@/core/recognition/locate/surface";
+import { intoRegion, regionAround } from "@/core/recognition/image/regions";
+import { between, type Frame, frameBetween, toPhoto, widened } from "@/core/recognition/math/geometry";
+import type { KeyShape } from "@/core/recognition/shape";
+import tracer from "./tracer.json";
 
-/**
- * The photo within a band, less the colour of the bare surface, so that bare surface is near 0 in each plane.
- * Stored column by column: `width` is the band's rows.
- */
-export function sampleStrip({ width, height, data }: Pixels, surface: Surface, band: Band): Planes {
-	const { frame, inward, firstY, rows, outer, inner } = band;
-	const columns = outer.length;
-	const strip = emptyPlanes(rows, columns);
-	const { light, red, yellow } = strip;
-	const log = LOG_OF_QUARTERS;
-	const stepX = -frame.step.y * inward;
-	const stepY = frame.step.x * inward;
-	const lastX = width - 1.001;
-	const lastY = height - 1.001;
+/** The part of a picture round one key, at the size that the tracer reads. */
+export interface CloseUp {
+	region: Region;
+	pixels: Pixels;
+}
+
+const { columns, rows } = tracer;
+/** Pixels from neck to tip. */
+const CLOSE_BLADE = 160;
+
+/** A lever key's strip starts a third of the way along its shaft, and is twice as broad, to hold the bit in detail. */
+const LEVER = { from: 1 / 3, breadth: 2 };
+
+/** The best frame in which to trace a key again. */
+export function stripFrameFor({ kind, pose: { shoulder, tip } }: KeyShape): Frame {
+	if (kind !== "lever") return frameBetween(shoulder, tip);
+	return widened(frameBetween(between(shoulder, tip, LEVER.from), tip), LEVER.breadth);
+}
+
+const cornersOf = (frame: Frame) =>
+	[columns[0], columns[columns.length - 1]].flatMap((x) =>
+		[rows[0], rows[rows.length - 1]].map((y) => toPhoto(frame, x, y)),
+	);
+
+export async function closeUpOf(picture: Picture, frame: Frame): Promise<CloseUp> {
+	const region = regionAround(picture, cornersOf(frame));
+	const scale = Math.min(1, CLOSE_BLADE / Math.hypot(frame.along.x, frame.along.y));
+	const [width, height] = [region.width, region.height].map((side) => Math.max(2, Math.round(side * scale)));
+	return { region, pixels: await picture.pixels(region, { width, height }) };
+}
+
+/** The key laid level with its tip to the right: the blade in detail, the head squeezed. Clear outside the close-up. */
+export function stripOf({ region, pixels }: CloseUp, frame: Frame): Pixels {
+	const { width, height, data } = pixels;
+	const [origin, ahead, aside] = [toPhoto(frame, 0, 0), toPhoto(frame, 1, 0), toPhoto(frame, 0, 1)].map((point) =>
+		intoRegion(point, region, pixels),
+	);
+	const [aheadX, aheadY] = [ahead.x - origin.x, ahead.y - origin.y];
+	const strip = new Uint8Array(4 * columns.length * rows.length);
 	const line = 4 * width;
-	const under = new Float32Array(3);
-	const far = new Float32Array(3);
-	for (let column = 0; column < columns; column++) {
-		let from = rows;
-		let to = 0;
-		for (let near = column < APRON ? 0 : column - APRON; near <= column + APRON && near < columns; near++) {
-			if (outer[near] < from) from = outer[near];
-			if (inner[near] > to) to = inner[near];
-		}
-		from -= APRON;
-		to += APRON;
-		let { x, y } = toPhoto(frame, column, firstY + inward * from);
-		surfaceAt(surface, x, y, under);
-		surfaceAt(surface, x + stepX * (to - from), y + stepY * (to - from), far);
-		let bareLight = under[0];
-		const lightStep = (far[0] - under[0]) / (to - from);
-		const bareRed = (under[1] + far[1]) / 2;
-		const bareYellow = (under[2] + far[2]) / 2;
-		for (let i = column * rows + from, end = column * rows + to; i <= end; i++) {
-			const u = x < 0 ? 0 : x > lastX ? lastX : x;
-			const v = y < 0 ? 0 : y > lastY ? lastY : y;
-			const left = u | 0;
-			const top = v | 0;
-			const p = top * line + 4 * left;
+	let at = 0;
+	for (const row of rows) {
+		const rowX = origin.x + row * (aside.x - origin.x);
+		const rowY = origin.y + row * (aside.y - origin.y);
+		for (let column = 0, count = columns.length; column < count; column++, at += 4) {
+			const x = rowX + columns[column] * aheadX;
+			const y = rowY + columns[column] * aheadY;
+			if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) continue;
+			const p = (y | 0) * line + 4 * (x | 0);
 			const q = p + line;
-			const across = 4 * (u - left);
-			const d = across * (v - top);
+			const across = x - (x | 0);
+			const down = y - (y | 0);
+			const d = across * down;
 			const b = across - d;
-			const c = 4 * (v - top) - d;
-			const a = 4 - across - c;
-			const r = log[(a * data[p] + b * data[p + 4] + c * data[q] + d * data[q + 4]) | 0];
-			const g = log[(a * data[p + 1] + b * data[p + 5] + c * data[q + 1] + d * data[q + 5]) | 0];
-			const blue = log[(a * data[p + 2] + b * data[p + 6] + c * data[q + 2] + d * data[q + 6]) | 0];
-			light[i] = 0.3 * r + 0.59 * g + 0.11 * blue - bareLight;
-			red[i] = r - g - bareRed;
-			yellow[i] = 0.5 * (r + g) - blue - bareYellow;
-			x += stepX;
-			y += stepY;
-			bareLight += lightStep;
+			const c = down - d;
+			const a = 1 - across - c;
+			strip[at] = a * data[p] + b * data[p + 4] + c * data[q] + d * data[q + 4] + 0.5;
+			strip[at + 1] = a * data[p + 1] + b * data[p + 5] + c * data[q + 1] + d * data[q + 5] + 0.5;
+			strip[at + 2] = a * data[p + 2] + b * data[p + 6] + c * data[q + 2] + d * data[q + 6] + 0.5;
+			strip[at + 3] = 255;
 		}
 	}
-	return strip;
+	return { width: columns.length, height: rows.length, data: strip };
 }
