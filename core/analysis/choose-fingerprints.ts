@@ -8,7 +8,7 @@ type KeySignature = Signature & { keyId: string };
 // Five decimals cut the upload to two fifths, and are far finer than any photo.
 const PRECISION = 1e5;
 
-/** The likeliest. With nothing to compare against, that is one photo of every key before a second of any. */
+/** The likeliest first. With nothing to compare against, that is one photo of every key before a second of any. */
 function byPromise(signatures: KeySignature[], stray: MeasuredKey | null): KeySignature[] {
 	if (stray) return likeliest(stray.shape, signatures, MAX_FINGERPRINTS);
 	const photosSeen = new Map<string, number>();

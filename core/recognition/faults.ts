@@ -22,7 +22,10 @@ export interface Check {
 
 /** In blade lengths from the neck: no key is cut nearer to its head. */
 const FIRST_CUT = 0.2;
-const LEAST_KEY_ODDS = 4;
+/** For something that is all in view; and for something that is not, of which it is easier to be wrong. */
+const LEAST_KEY_ODDS = { whole: 2.5, partial: 5.5 };
+const LEAST_ROOM = 0.012;
+const LEAST_SHOWN = 0.7;
 const WIDE_STEP = 4;
 
 /** The change across the blade over one pixel beside that over four: 1/4 for hard edges, 1/16 for ramps. */
@@ -49,19 +52,23 @@ export function checksOf({ likelihood }: Candidate, trace: Trace, { edges }: Key
 	const inFrame =
 		least((side) => Math.min(...[...side, trace.tip].map((point) => insetOf(point, picture)))) / lengthOf(trace);
 	const shown = least((side) => mean(side.map(({ hidden }) => +(hidden < 0.5))));
-	const clarity = least((side) => mean(side.filter(({ hidden }) => hidden < 0.5).map((point) => point.clarity)));
-	const cutsClarity = mean(stretchOf(edges[0].trust, FIRST_CUT, 1).filter((trust) => trust > 0));
+	const clarity = mean(stretchOf(edges[0].trust, FIRST_CUT, 1).filter((trust) => trust > 0));
 	const sharpness = sharpnessOf(trace.strip);
 	const unclear = sharpness < 0.1 ? "blurred" : "low-contrast";
 	return [
-		{ name: "log-odds of a key", value: trace.key + Math.log(likelihood), least: LEAST_KEY_ODDS, fault: "no-key" },
-		{ name: "room round the blade, in its lengths", value: inFrame, least: 0.012, fault: "cut-off" },
+		{
+			name: "log-odds of a key",
+			value: trace.key + Math.log(likelihood),
+			least: inFrame < LEAST_ROOM || shown < LEAST_SHOWN ? LEAST_KEY_ODDS.partial : LEAST_KEY_ODDS.whole,
+			fault: "no-key",
+		},
+		{ name: "room round the blade, in its lengths", value: inFrame, least: LEAST_ROOM, fault: "cut-off" },
 		{ name: "blade in pixels", value: lengthOf(trace), least: 70, fault: "too-small" },
-		{ name: "share of the edge in view", value: shown, least: 0.7, fault: "covered" },
+		{ name: "share of the edge in view", value: shown, least: LEAST_SHOWN, fault: "covered" },
 		{ name: "sharpness", value: sharpness, least: 0.075, fault: "blurred" },
-		{ name: "clarity of the edge", value: clarity, least: 0.3, fault: unclear },
+		{ name: "clarity of the cuts", value: clarity, least: 0.3, fault: unclear },
 		{ name: "share of the edge in view", value: shown, least: 0.97, fault: "partly-covered" },
-		{ name: "clarity of the cuts", value: cutsClarity, least: 0.6, fault: "faint-edge" },
+		{ name: "clarity of the cuts", value: clarity, least: 0.6, fault: "faint-edge" },
 	];
 }
 

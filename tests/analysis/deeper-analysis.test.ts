@@ -99,7 +99,7 @@ describe("a library past the server's limit", () => {
 		const last = { ...reading.signature, keyId: "the same" };
 		const sent = chooseFingerprints([...signatures, last], reading);
 		expect(sent).toHaveLength(MAX_FINGERPRINTS);
-		expect(sent).toContainEqual({
+		expect(sent[0]).toEqual({
 			keyId: last.keyId,
 			fingerprint: [...last.fingerprint].map((value) => expect.closeTo(value, 4)),
 		});
