@@ -13,15 +13,34 @@ async function openCabinet(page) {
 	);
 }
 
-test("Library keeps its place behind a key, and stays small there", async ({ page }) => {
+async function scrollFarDown(page) {
 	await openCabinet(page);
 	const card = page.getByRole("button", { name: /^Door 120,/ });
 	await page.mouse.move(200, 500);
 	await expect(async () => {
-		await page.mouse.wheel(0, 400);
-		await expect(card).toBeInViewport({ timeout: 100 });
+		if ((await card.count()) === 0) await page.mouse.wheel(0, 400);
+		await card.scrollIntoViewIfNeeded({ timeout: 100 });
 	}).toPass({ intervals: [0] });
+	return card;
+}
 
+test("Library keeps its place behind a key that was tapped while the grid still moved", async ({ page }) => {
+	const card = await scrollFarDown(page);
+	await card.evaluate((tile) => {
+		document.addEventListener("scroll", () => setTimeout(() => tile.click()), { capture: true, once: true });
+		let scroller = tile;
+		while (scroller.scrollTop === 0) scroller = scroller.parentElement;
+		scroller.scrollBy(0, -3);
+	});
+	await expect(page.getByTestId("quantity")).toBeVisible();
+	// Longer than the browser build takes to notice that a scroll has ended.
+	await page.waitForTimeout(300);
+	await button(page, "Back").click();
+	await expect(card).toBeInViewport();
+});
+
+test("Library keeps its place behind a key, and stays small there", async ({ page }) => {
+	const card = await scrollFarDown(page);
 	for (const count of [3, 4, 5]) {
 		await card.click({ trial: true });
 		const { y } = await card.boundingBox();
