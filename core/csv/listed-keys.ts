@@ -1,5 +1,5 @@
 import type { Key } from "@/core/library/model";
-import { readKeys, readTags } from "@/core/library/read-rows";
+import { readKeyRecords, readTags } from "@/core/library/read-rows";
 import { tagFinder } from "@/core/library/tags";
 import type { Sql } from "@/core/ports";
 
@@ -10,5 +10,5 @@ export interface ListedKey extends Key {
 
 export async function readListedKeys(sql: Sql): Promise<ListedKey[]> {
 	const tagsOf = tagFinder(await readTags(sql));
-	return (await readKeys(sql)).map((key) => ({ ...key, tags: tagsOf(key.tagIds).map((tag) => tag.name) }));
+	return (await readKeyRecords(sql)).map((key) => ({ ...key, tags: tagsOf(key.tagIds).map((tag) => tag.name) }));
 }

@@ -2,7 +2,7 @@ import type { Sql } from "@/core/ports";
 import { byPart, type DatedKey, type Deletions, latest, type Part, PARTS, redated } from "./copy";
 import { type Key, nextUpdatedAt, type Photo } from "./model";
 import { withDates } from "./read-copy";
-import { among, bound, readKeys } from "./read-rows";
+import { among, bound, readKeyRecords } from "./read-rows";
 
 type DatedPhoto = Pick<Photo, "id" | "createdAt">;
 
@@ -13,7 +13,7 @@ const valuesOf = (key: Key, photos: DatedPhoto[]): Record<Part, unknown> => ({
 });
 
 async function readSaved(sql: Sql, ids: string[]) {
-	const keys = await withDates(sql, await readKeys(sql, ids));
+	const keys = await withDates(sql, await readKeyRecords(sql, ids));
 	const saved = new Map(keys.map((key) => [key.id, { key, photos: [] as DatedPhoto[] }]));
 	const photos = await sql.all<DatedPhoto & { keyId: string }>(
 		`SELECT id, key_id AS keyId, created_at AS createdAt FROM photos

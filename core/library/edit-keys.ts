@@ -6,7 +6,7 @@ import type { Transaction } from "./connection";
 import { type KeyFields, keyFieldsRule, LIMITS, withinCount } from "./fields";
 import type { Library } from "./library";
 import { type KeyEntry, nextUpdatedAt, type Photo } from "./model";
-import { countKeys, readEntries, readKeys, readTags } from "./read-rows";
+import { countKeys, readEntries, readKeyRecords, readTags } from "./read-rows";
 import { createTagResolver } from "./tags";
 import { addTags, eraseDeletedKeys, eraseUnusedTags, putEntries, putKeys, respellTags } from "./write-rows";
 
@@ -85,7 +85,7 @@ export async function saveEdits(library: Library, before: KeyDraft, edited: KeyD
 /** Gives the count as it is now saved. */
 export function stepQuantity(library: Library, id: string, step: number): Promise<number> {
 	return library.write(async (sql) => {
-		const [key] = await readKeys(sql, [id]);
+		const [key] = await readKeyRecords(sql, [id]);
 		if (!key) throw keyGone();
 		const quantity = withinCount(key.quantity + step);
 		if (quantity !== key.quantity)

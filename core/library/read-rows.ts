@@ -13,7 +13,7 @@ export const among = (column: string, ids?: string[]) => (ids ? `${column} IN ${
 export const bound = (ids?: string[]) => (ids ? [JSON.stringify(ids)] : []);
 
 /** The given keys or all of them, in label order, without photos. Deleted keys are left out. */
-export async function readKeys(sql: Sql, ids?: string[]): Promise<Key[]> {
+export async function readKeyRecords(sql: Sql, ids?: string[]): Promise<Key[]> {
 	// The plus keeps SQLite from walking every live key when it has ids to go by.
 	const rows = await sql.all<Omit<Key, "tagIds"> & { tagIds: string }>(
 		`SELECT id, label, code, quantity, notes, primary_photo_id AS primaryPhotoId,
@@ -27,7 +27,7 @@ export async function readKeys(sql: Sql, ids?: string[]): Promise<Key[]> {
 
 export async function readEntries(sql: Sql, ids?: string[]): Promise<KeyEntry[]> {
 	const entries = new Map<string, KeyEntry>();
-	for (const key of await readKeys(sql, ids)) entries.set(key.id, { ...key, photos: [] });
+	for (const key of await readKeyRecords(sql, ids)) entries.set(key.id, { ...key, photos: [] });
 	const rows = await sql.all<PhotoRow>(
 		`SELECT id, key_id AS keyId, path, width, height, created_at AS createdAt,
 			nullif(print_version, 0) AS signatureVersion, shape, hash64, ${FINGERPRINT_AS_HEX}

@@ -1,6 +1,7 @@
 import type { Size } from "@/core/recognition/image/picture";
-import { distance, frameBetween, type Point, toFrame, toPhoto } from "@/core/recognition/math/geometry";
+import { distance, type Point, toFrame, toPhoto } from "@/core/recognition/math/geometry";
 import type { FoundKey, Refusal } from "@/core/recognition/read-key";
+import { frameOf } from "@/core/recognition/shape";
 
 // What follows from where keys lie in a shot. Lengths are in blades: the shoulder is at 0, and the tip at 1.
 
@@ -12,8 +13,6 @@ const SAME_TIP = 0.25;
 /** Past the tip, where a number hides no cut and where keys on a ring are furthest apart. */
 const MARK_AT = 1.25;
 
-const frameOf = ({ pose }: Placed) => frameBetween(pose.shoulder, pose.tip);
-
 /** Whether a shot leaves open which key it stands for. A lesser find that cannot be read does not count. */
 export const showsSeveralKeys = (keys: readonly FoundKey[]) => keys.slice(1).some(({ reading }) => reading.ok);
 
@@ -24,7 +23,7 @@ export const refusalOf = ([likeliest]: readonly FoundKey[]): Refusal =>
 /** The key that a tap is on, if any. */
 export function keyAt<Key extends Placed>(keys: readonly Key[], point: Point): Key | undefined {
 	const gaps = keys.map((key) => {
-		const { x, y } = toFrame(frameOf(key), point);
+		const { x, y } = toFrame(frameOf(key.pose), point);
 		return Math.hypot(Math.max(0, HEAD_END - x, x - 1), y);
 	});
 	const least = Math.min(...gaps);
@@ -33,7 +32,7 @@ export function keyAt<Key extends Placed>(keys: readonly Key[], point: Point): K
 
 /** Where a key's number goes, as shares of the picture's width and height. */
 export function markOf(key: Placed, { width, height }: Size): Point {
-	const { x, y } = toPhoto(frameOf(key), MARK_AT, 0);
+	const { x, y } = toPhoto(frameOf(key.pose), MARK_AT, 0);
 	return { x: x / width, y: y / height };
 }
 

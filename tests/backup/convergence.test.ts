@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { readCopy } from "@/core/library/read-copy";
-import { readKeys } from "@/core/library/read-rows";
+import { readKeyRecords } from "@/core/library/read-rows";
 import { respellTags } from "@/core/library/write-rows";
 import { copiesOf, openDevice, START, tickingClock } from "./devices";
 import { importBytes } from "./support";
@@ -56,7 +56,7 @@ async function play({ leads, steps }) {
 
 	for (const [index, { who, action, key, n }] of steps.entries()) {
 		const device = devices[who];
-		const keys = await device.read(readKeys);
+		const keys = await device.read(readKeyRecords);
 		const someChoices = (changes) =>
 			changes.flatMap(({ choices }, at) => (at % 4 < n ? choices.map(({ id }) => id) : []));
 		if (action === "merge") await device.merge(devices[key], { chosen: someChoices });

@@ -1,6 +1,6 @@
 import { draftOfKey, findKey } from "@/core/library/browse";
 import { deleteKey, finishDelete, saveKey } from "@/core/library/edit-keys";
-import { readKeys } from "@/core/library/read-rows";
+import { readKeyRecords } from "@/core/library/read-rows";
 import { addKey, openTestLibrary, stagePhoto } from "@/tests/support/library";
 import { exportBytes, importBytes, listKeys, tinyJpeg } from "./support";
 
@@ -18,7 +18,7 @@ let photosTaken = 0;
 export async function openDevice(now, newId = undefined) {
 	const library = await openTestLibrary({ adapt: () => ({ now, ...(newId && { newId }) }) });
 	await library.read((sql) => sql.exec("PRAGMA synchronous = OFF"));
-	const idOf = async (label) => (await library.read(readKeys)).find((key) => key.label === label).id;
+	const idOf = async (label) => (await library.read(readKeyRecords)).find((key) => key.label === label).id;
 	const key = async (label) => draftOfKey(await findKey(library, await idOf(label)));
 	return Object.assign(library, {
 		key,
