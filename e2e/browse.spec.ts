@@ -13,15 +13,25 @@ async function openCabinet(page) {
 	);
 }
 
+/** In one step in the page, since the grid gives a card's element to another key as it moves. Says how far it went. */
+function scrollTowardsDoor(door) {
+	const away = (tile) => door - parseInt(tile.ariaLabel.slice("Door ".length));
+	const [nearest] = [...document.querySelectorAll('[aria-label$=" on hand"]')].sort(
+		(a, b) => Math.abs(away(a)) - Math.abs(away(b)),
+	);
+	let scroller = nearest;
+	while (getComputedStyle(scroller).overflowY !== "auto") scroller = scroller.parentElement;
+	const { top, height } = nearest.getBoundingClientRect();
+	const distance = Math.round(top - 350 + (height * away(nearest)) / 2);
+	scroller.scrollBy(0, distance);
+	return Math.abs(distance) + Math.abs(away(nearest));
+}
+
 async function scrollFarDown(page) {
 	await openCabinet(page);
-	const card = page.getByRole("button", { name: /^Door 120,/ });
-	await page.mouse.move(200, 500);
-	await expect(async () => {
-		if ((await card.count()) === 0) await page.mouse.wheel(0, 400);
-		await card.scrollIntoViewIfNeeded({ timeout: 100 });
-	}).toPass({ intervals: [0] });
-	return card;
+	await expect(cards(page).first()).toBeVisible();
+	await expect.poll(() => page.evaluate(scrollTowardsDoor, 120), { intervals: [250] }).toBeLessThan(2);
+	return page.getByRole("button", { name: /^Door 120,/ });
 }
 
 test("Library keeps its place behind a key that was tapped while the grid still moved", async ({ page }) => {
