@@ -8,7 +8,7 @@ import { Words } from "@/components/ui/Words";
 import { HEADLINES } from "./Verdict";
 
 /** The best match, and under it how far that can be trusted. */
-function summaryOf({ reading }: MeasuredPhoto, { verdict, candidates, chosenKeyId, added }: ScanResults) {
+function summaryOf({ reading }: MeasuredPhoto, { verdict, candidates, copies, chosenKeyId, added }: ScanResults) {
 	if (added) return [added.label, "Photo added"];
 	const chosen = candidates.find(({ key }) => key.id === chosenKeyId);
 	const best = chosen ?? candidates.at(0);
@@ -16,7 +16,8 @@ function summaryOf({ reading }: MeasuredPhoto, { verdict, candidates, chosenKeyI
 	const named = `${best.key.label}, ${percentOf(best.score)}%`;
 	// A guess must not stand where a name would.
 	if (!chosen && verdict !== "match") return [HEADLINES[verdict], `Closest: ${named}`];
-	return [best.key.label, `${chosen ? "Confirmed" : HEADLINES.match}, ${percentOf(best.score)}%`];
+	const labels = [best.key.label, ...(chosen ? [] : copies)].join(" or ");
+	return [labels, `${chosen ? "Confirmed" : HEADLINES.match}, ${percentOf(best.score)}%`];
 }
 
 /** One of several keys in a shot. */

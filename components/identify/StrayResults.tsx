@@ -76,7 +76,7 @@ export function StrayResults({ title, stray, unread, next, onBack }: Props) {
 					{addedElsewhere ? (
 						<Notice message={`Photo added to ${results.added?.label}.`} />
 					) : (
-						judged && <Verdict verdict={results.verdict} reading={reading} />
+						judged && <Verdict verdict={results.verdict} copies={results.copies} reading={reading} />
 					)}
 					{judged && results.verdict !== "match" && !results.added && <NotCompared noMatch={candidates.length === 0} />}
 					<WaitingPhotos />

@@ -14,12 +14,15 @@ export const HEADLINES: Record<Kind, string> = {
 };
 
 /** How far the results can be trusted, in a line or two. */
-export function Verdict({ verdict, reading }: { verdict: Kind; reading: Reading }) {
+export function Verdict({ verdict, copies, reading }: { verdict: Kind; copies: string[]; reading: Reading }) {
 	return (
 		<View style={styles.verdict}>
 			<Words role="heading" aria-live="polite" size="row">
 				{HEADLINES[verdict]}
 			</Words>
+			{copies.length > 0 && (
+				<Words>{`Also cut the same: ${copies.join(", ")}. The cuts cannot tell them apart.`}</Words>
+			)}
 			{verdict === "shape" && <Words>{SHAPE_ONLY}</Words>}
 			{reading.ok && reading.doubt && <Words size="small">{DOUBTS[reading.doubt]}</Words>}
 		</View>

@@ -2,7 +2,7 @@ import { compareCuts } from "@/core/recognition/compare-cuts";
 import { matchKey } from "@/core/recognition/match-key";
 import type { Match } from "@/core/recognition/score";
 import type { KeyShape } from "@/core/recognition/shape";
-import { type Verdict, verdictOf } from "@/core/recognition/verdict";
+import { copiesAmong, type Verdict, verdictOf } from "@/core/recognition/verdict";
 import { type KeyDetails, withCards } from "./browse";
 import type { Library } from "./library";
 import { type MeasuredKey, measuredKeyOf } from "./measure-photos";
@@ -27,6 +27,8 @@ export interface Identification {
 	shape: KeyShape | null;
 	/** Best first. */
 	candidates: Candidate[];
+	/** With a match, the labels of the other candidates that are cut the same. */
+	copies: string[];
 }
 
 /** An unknown key. The server's reading of one comes as a shape alone. */
@@ -64,8 +66,10 @@ export async function judgeMatches(
 		const photos = key.photos.filter(({ id }) => id !== exceptPhotoId);
 		return { key: { ...key, tags: tagsOf(key.tagIds) }, card, score, closest: closestPhoto(stray, photos) };
 	});
-	const shapes = candidates.map(({ score, closest }) => ({ score, shape: closest?.shape ?? null }));
-	return { verdict: verdictOf(stray.shape, shapes), shape: stray.shape, candidates };
+	const ranked = candidates.map(({ key, score, closest }) => ({ key, score, shape: closest?.shape ?? null }));
+	const verdict = verdictOf(stray.shape, ranked);
+	const copies = verdict === "match" ? copiesAmong(ranked).map(({ key }) => key.label) : [];
+	return { verdict, shape: stray.shape, candidates, copies };
 }
 
 /** A stray's results are read again after every change to a key, and most changes leave its ranking as it was. */

@@ -2,7 +2,7 @@ import { compareCuts } from "@/core/recognition/compare-cuts";
 import { rankDeeply } from "@/core/recognition/deep/rank-deeply";
 import { toFrame } from "@/core/recognition/math/geometry";
 import { columnAt, frameOf } from "@/core/recognition/shape";
-import { verdictOf } from "@/core/recognition/verdict";
+import { copiesAmong, verdictOf } from "@/core/recognition/verdict";
 import { findIn } from "@/tests/support/photos";
 import { openPicture } from "@/tools/node/picture";
 import { altered, libraryOf, read } from "./support";
@@ -61,10 +61,26 @@ test("the headline follows the scores and the shapes", async () => {
 	expect(verdict()).toBe("none");
 	expect(verdict([0.58, own], [0.57, own])).toBe("unsure");
 	expect(verdict([0.9, null])).toBe("unsure");
-	expect(verdict([0.9, own], [0.89, own])).toBe("close");
+	expect(verdict([0.9, own], [0.89, own])).toBe("match");
+	expect(verdict([0.9, own], [0.89, null])).toBe("close");
 	expect(verdict([0.9, own], [0.89, other])).toBe("match");
 	expect(verdict([0.9, own], [0.8, own])).toBe("match");
 	expect(verdictOf(dimple, [{ score: 0.9, shape: dimple }])).toBe("shape");
+});
+
+test("a stray that lies between two different keys is too close to call, and only true copies are named together", async () => {
+	const stray = await shapeOf("k002-library");
+	const [deeper, shallower] = [-0.012, 0.012].map((by) => ({
+		score: 0.9,
+		shape: withEdge(stray, "heights", 0.5, 0.6, (height) => height + by),
+	}));
+	expect([[deeper], [shallower], [deeper, shallower]].map((some) => verdictOf(stray, some))).toEqual([
+		"match",
+		"match",
+		"close",
+	]);
+	const copy = { ...deeper, score: 0.82 };
+	expect(copiesAmong([deeper, shallower, copy, { ...deeper, score: 0.7 }])).toEqual([copy]);
 });
 
 describe("the deeper analysis", () => {
