@@ -17,7 +17,10 @@ def main(network: str, folder: Path, first: int, last: int) -> None:
     folder.mkdir(parents=True, exist_ok=True)
     for batch in range(first, last + 1):
         scenes = [draw(batch * SCENES_PER_BATCH + n) for n in range(SCENES_PER_BATCH)]
-        (folder / f"{network}-{batch}.scenes").write_bytes(pickle.dumps(scenes))
+        # Renamed once whole, as a fit may be reading the folder.
+        part = folder / f"{network}-{batch}.part"
+        part.write_bytes(pickle.dumps(scenes))
+        part.rename(part.with_suffix(".scenes"))
 
 
 if __name__ == "__main__":

@@ -58,7 +58,7 @@ def losses_of(outputs: list[Tensor], truths: list[Tensor]) -> dict[str, Tensor]:
     marks, truth = outputs[0].permute(0, 2, 3, 1), truths[0]
     surprise = functional.binary_cross_entropy_with_logits(marks[..., :2], truth[..., :2], reduction="none")
     # Blade cells are few, and a small blade's are fewest.
-    weight = truth[..., 7] * (1 + 4 * truth[..., 6])
+    weight = truth[..., 7] * (1 + 7 * truth[..., 6])
     # The app believes a cell most about the end that it is near.
     wanted = truth[..., 2:6].unflatten(-1, (2, 2))
     apart = torch.linalg.vector_norm(wanted, dim=-1) + 0.2

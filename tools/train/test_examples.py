@@ -22,7 +22,7 @@ def silhouette(seed: int) -> Scene:
     dice = Dice(seed)
     shape = draw_shape(dice)
     per_mm = CLOSE_BLADE / (shape.tip - shape.neck)
-    stage = Stage(dice, np.ones((*CLOSE_SIZE[::-1], 3), np.float32), per_mm)
+    stage = Stage(dice, np.ones((*CLOSE_SIZE[::-1], 3), np.float32), per_mm, diffuse=False)
     key = stage.lay_key(shape, placement(dice, (shape.neck, 0), CLOSE_NECK, 0, per_mm))
     truth = truth_of(key, per_mm)
     picture = 1 - 0.98 * unit(fill(blank(CLOSE_SIZE), truth.outline))

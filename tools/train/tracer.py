@@ -10,12 +10,17 @@ from scenery.dice import Array, Dice, heading
 from scenery.scenes import CLOSE_BLADE, CLOSE_NECK, CLOSE_SIZE, KeyTruth, Scene
 from unet import input_of, plan_unet
 
-STEPS = plan_unet([[24], [24, 24], [48, 48], [60, 60, 60]], [48, 24, 12], {0: 4, 1: 6})
+STEPS = plan_unet([[24], [24, 24], [48, 48], [60, 60, 60]], [48, 24, 12], {0: 4, 1: 8})
 WIDTH, HEIGHT = 224, 112
 # Where each column and row lies, in blade lengths from the neck: dense on the blade, sparse on the head.
 COLUMNS = np.interp(np.arange(WIDTH), [0, 40, 54, 223], [-1.25, -0.25, -0.08, 1.2])
 ROWS = np.interp(np.arange(HEIGHT), [0, 14, 22, 89, 97, 111], [-0.74, -0.33, -0.22, 0.22, 0.33, 0.74])
-CONSTANTS = {"columns": COLUMNS.round(5).tolist(), "rows": ROWS.round(5).tolist()}
+# What a close-up must hold: the strip less its corners, where no key reaches.
+HELD = np.array(
+    [(x, side * y) for x, y in ((-1.25, 0.36), (-0.85, 0.68), (-0.3, 0.68), (1.2, 0.33)) for side in (-1, 1)]
+)
+CONSTANTS = {"columns": COLUMNS.round(5).tolist(), "rows": ROWS.round(5).tolist(), "held": HELD.tolist()}
+LEVER_FROM, LEVER_BREADTH = 1 / 3, 2.5
 _GRID = np.stack(np.meshgrid(COLUMNS, ROWS), -1).astype(np.float32)
 
 
@@ -49,17 +54,31 @@ def misplacement(dice: Dice, key: KeyTruth | None) -> tuple[Array, Array, bool]:
     )
 
 
+def second_look(dice: Dice, key: KeyTruth) -> tuple[Array, Array, float]:
+    """A lever key's second strip, which its bit fills, as in core/recognition/trace/strip.ts."""
+    along = (key.tip - key.neck) * (1 - LEVER_FROM)
+    across = np.array([-along[1], along[0]])
+    near_tip = key.outline[(key.outline - key.tip) @ along > -0.75 * along @ along]
+    offsets = (near_tip - key.tip) @ across / (along @ along)
+    tip = key.tip + across * dice.gauss((offsets.max() + offsets.min()) / 2, 0.025)
+    breadth = float(np.clip(LEVER_BREADTH * np.ptp(offsets), 1, 2.5))
+    return tip - along * dice.gauss(1, 0.06), tip + np.array([dice.gauss(0, 5), dice.gauss(0, 2)]), breadth
+
+
+def within_close_up(dice: Dice, breadth: float) -> Array:
+    """The strip's pixels that lie in an upright box round `HELD`, for a key at any turn."""
+    ways = np.stack([heading(turn) for turn in dice.angle() + np.array([0, np.pi / 2])]) * [1, breadth]
+    reach = HELD @ ways.T
+    return cv2.inRange(cv2.transform(_GRID, ways), reach.min(0), reach.max(0)) // 255
+
+
 def example_of(scene: Scene, dice: Dice) -> list[Array]:
     key = scene.keys[0] if scene.keys else None
     neck, tip, is_key = misplacement(dice, key)
     breadth = dice.spread(0.88, 1.12)
-    if key and key.lever and is_key and dice.chance(0.55):
-        # The app's second look at a lever key, which gives its bit more of the strip.
-        neck, tip, breadth = (
-            key.neck + (key.tip - key.neck) * dice.gauss(1 / 3, 0.04),
-            key.tip + [dice.gauss(0, 4), dice.gauss(0, 2)],
-            2 * breadth,
-        )
+    if key and key.lever and is_key and dice.chance(0.6):
+        neck, tip, wider = second_look(dice, key)
+        breadth *= wider
     along = tip - neck
     axes = np.stack([along, np.array([-along[1], along[0]]) * dice.sign() * breadth], 1)
     places = cv2.transform(_GRID, np.hstack([axes, neck[:, None]]))
@@ -67,7 +86,7 @@ def example_of(scene: Scene, dice: Dice) -> list[Array]:
     assert photo is not None
     x, y = cv2.split(places)
     pixels = cv2.remap(photo, x, y, dice.choice((cv2.INTER_LINEAR, cv2.INTER_CUBIC)))
-    inside = cv2.inRange(places, np.zeros(2), np.array(CLOSE_SIZE) - 1.0) // 255
+    inside = cv2.inRange(places, np.zeros(2), np.array(CLOSE_SIZE) - 1.0) // 255 & within_close_up(dice, breadth)
     outward, border = heading(dice.choice((0, 3.14, dice.angle())) + dice.gauss(0, 0.3)), np.inf
     if dice.chance(0.15):
         border = float((neck + along / 2) @ outward) + CLOSE_BLADE * dice.uniform(0.3, 1.3)
@@ -113,9 +132,12 @@ def losses_of(outputs: list[Tensor], truths: list[Tensor]) -> dict[str, Tensor]:
     rows = ((edges[:, :2, 1::4] - 1.5) / 4).round().long().clamp(0, HEIGHT // 4 - 1)
     hidden_logits = coarse[:, 3].gather(1, rows)
     bce = functional.binary_cross_entropy_with_logits
-    whole = coarse[:, 4:].mean((2, 3)) * 8
+    whole = coarse[:, 4:6].mean((2, 3)) * 8
+    # The app runs the finest steps only round these rough edges.
+    rough_surprise, _ = place_loss(coarse[:, 6:].transpose(2, 3).repeat_interleave(4, 2), edges[:, :2], 4)
     return {
         "edges": ((surprise + 0.7 * torch.log1p(2 * error)) * weight).sum() / weight.sum() * 2,
+        "rough edges": (rough_surprise * weight).sum() / weight.sum() * 0.5,
         "ends": ((end_surprise + 0.3 * torch.log1p(end_error)) * is_key[:, None]).mean() * 0.4,
         "present": bce(by_column[:, 2], present[:, 0].reshape(len(edges), -1, 4).mean(-1), is_key[:, None]) * 2,
         "hidden": bce(hidden_logits, hidden[:, :, 1::4], present[:, :, 1::4].expand(-1, 2, -1)) * 2,

@@ -14,6 +14,7 @@ BLACK_LEVEL = 16
 LEAST_CONTRAST = 0.1
 TINT_GAIN = 2
 STRONGEST = 5
+AROUND, FAINT, DETAIL_GAIN = 5, 0.04, 3
 # In deviations above its mean, how far a result must rise to pass a ReLU.
 LEAST_THRESHOLD = 0.3
 
@@ -99,6 +100,10 @@ def input_of(pixels: Array, dice: Dice | None, inside: Array | None = None) -> A
         mix *= dice.spread(0.7, 1.4)
     planes = cv2.transform(logs, mix)
     means, deviations = cv2.meanStdDev(planes, mask=inside)
-    gain = 1 / (deviations[0, 0] + LEAST_CONTRAST)
-    planes = np.clip(cv2.transform(planes, np.hstack([np.eye(3), -means]) * gain), -STRONGEST, STRONGEST)
-    return planes if inside is None else planes * inside[..., None]
+    planes = cv2.transform(planes, np.hstack([np.eye(3), -means]))
+    light, tint, blue = cv2.split(planes if inside is None else planes * inside[..., None])
+    tint[::2, 1::2], tint[1::2, ::2] = blue[::2, 1::2], blue[1::2, ::2]
+    detail = light - cv2.blur(light, (AROUND, AROUND), borderType=cv2.BORDER_CONSTANT)
+    gain = np.float32(1 / (deviations[0, 0] + LEAST_CONTRAST))
+    planes = cv2.merge([light * gain, tint * gain, DETAIL_GAIN * detail / (np.abs(detail) + FAINT)])
+    return np.clip(planes if inside is None else planes * inside[..., None], -STRONGEST, STRONGEST)

@@ -4,7 +4,20 @@ import cv2
 import numpy as np
 
 from .brush import blur, scaled, size_of, tinted
-from .dice import Array, Dice
+from .dice import Array, Dice, Size
+
+
+def enlarged(jpeg: bytes, size: Size) -> bytes:
+    photo = cv2.imdecode(np.frombuffer(jpeg, np.uint8), cv2.IMREAD_COLOR)
+    assert photo is not None
+    return cv2.imencode(".jpg", cv2.resize(photo, size), [cv2.IMWRITE_JPEG_QUALITY, 97])[1].tobytes()
+
+
+def photograph_from_afar(dice: Dice, picture: Array, per_mm: float) -> bytes:
+    """With fewer pixels on the key than the tracer reads."""
+    share = dice.uniform(0.48, 0.85)
+    small = cv2.resize(picture, [round(side * share) for side in size_of(picture)], interpolation=cv2.INTER_AREA)
+    return enlarged(photograph(dice, small, per_mm * share, 0.9), size_of(picture))
 
 
 def photograph(dice: Dice, picture: Array, per_mm: float, most_blur: float) -> bytes:

@@ -16,6 +16,12 @@ def plain(dice: Dice, size: Size, per_mm: float) -> Array:
     )
 
 
+def paper(dice: Dice, size: Size, per_mm: float) -> Array:
+    """What most people lay a key on. Nickel and shadow are then two greys."""
+    fibres = dice.noise(size, per_mm * dice.spread(0.15, 0.6)) * dice.spread(0.004, 0.09)
+    return tinted(np.exp(fibres), dice.uniform(0.25, 0.85) * dice.tint(0.08))
+
+
 def mottled(dice: Dice, size: Size, per_mm: float) -> Array:
     blob, stretch = per_mm * dice.spread(0.3, 3), dice.spread(1, 2.5)
     light = (
@@ -114,9 +120,10 @@ def room(dice: Dice, size: Size, per_mm: float) -> Array:
 
 
 GROUNDS: dict[Callable[[Dice, Size, float], Array], int] = {
-    plain: 48,
+    paper: 26,
+    plain: 28,
     mottled: 16,
-    wood: 22,
+    wood: 25,
     woven: 6,
     ruled: 10,
     printed: 4,

@@ -89,7 +89,11 @@ def lever_blade(dice: Dice, xs: Array, width: float) -> tuple[Array, Array]:
     start = length - bit - dice.uniform(0.3, 9)
     count, height = dice.randint(3, 9), dice.uniform(6, 13)
     steps = np.array([height - dice.uniform(0, 0.55) * height * dice.chance(0.7) for _ in range(count)])
-    if dice.chance(0.5):
+    if dice.chance(0.4):
+        # Narrow notches between teeth of nearly full height.
+        count = round(bit / dice.uniform(1, 1.9))
+        steps = np.array([height - dice.uniform(0.1, 4) * (1 if n % 2 else dice.random() ** 3) for n in range(count)])
+    if dice.chance(0.4):
         steps = np.minimum(steps, steps[::-1])
     share = (xs - start) / bit
     teeth = np.where((share > 0) & (share < 1), steps[np.clip((share * count).astype(int), 0, count - 1)], 0)
@@ -135,10 +139,13 @@ def head_holes(dice: Dice, back: float, length: float, width: float) -> list[Arr
 
 
 def draw_shape(dice: Dice) -> KeyShape:
-    kind = dice.choices(("one edge", "two edges", "uncut", "lever"), (52, 15, 18, 15))[0]
+    kind = dice.choices(("one edge", "two edges", "uncut", "lever"), (49, 21, 17, 13))[0]
     lever = kind == "lever"
-    length = dice.uniform(30, 65) if lever else dice.triangular(16, 46 if kind == "two edges" else 36, 27)
+    length = dice.uniform(30, 65) if lever else dice.triangular(16, 36, 27)
     width = dice.uniform(3.2, 6) if lever else dice.triangular(5, 10, 8.3)
+    if not lever and dice.chance(0.6 if kind == "two edges" else 0.06):
+        # A vehicle's.
+        length, width = dice.uniform(32, 52), dice.uniform(6, 8.5)
     head_width = max(dice.triangular(16, 34, 24), width + 11)
     head_length = head_width * dice.uniform(0.65 if lever else 0.8, 1.25)
     throat = dice.choice((dice.uniform(0, 2), dice.uniform(0, 5), dice.uniform(3, 12), dice.uniform(3, 9))) * (

@@ -5,8 +5,9 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from .brush import blank, blur, depth_in, oval, over, size_of, slopes, stroke, swept, tinted, unit, write
+from .brush import blank, blur, depth_in, oval, over, scaled, size_of, slopes, stroke, swept, tinted, unit, write
 from .dice import Array, Dice, Size, rgb
+from .grounds import room
 from .key_shapes import KeyShape
 from .metal import METALS, draw_room, metal_colour, mirror, shade_metal
 
@@ -19,6 +20,7 @@ class Surroundings:
     shadow: Array
     # The way to the main lamp, in the key's own axes.
     to_lamp: Array
+    diffuse: bool
 
 
 @dataclass
@@ -77,6 +79,17 @@ def glint(dice: Dice, ground: Array, size: Size, per_mm: float) -> Array:
     )
 
 
+def printed(dice: Dice, size: Size, per_mm: float) -> Array:
+    """A novelty key's picture: a club's stripes, or blots of any colour."""
+    if dice.chance(0.4):
+        return room(dice, size, per_mm)
+    picture = tinted(np.ones(size[::-1], np.float32), dice.colour(0.8))
+    for _ in range(dice.randint(1, 3)):
+        blots = dice.noise(size, per_mm * dice.spread(3, 14), dice.choice((1, 1, 20))) - dice.uniform(0, 1)
+        picture = over(picture, dice.colour(0.7), np.clip(blots * 8, 0, 1))
+    return picture
+
+
 def lands(dice: Dice, shape: KeyShape, x: Array, y: Array, depth: Array) -> Array:
     """Where a blade is milled thinner along an edge. Often only its burr shows where such a land ends."""
     side = -1 if dice.chance(0.75) else 1
@@ -90,7 +103,7 @@ def lands(dice: Dice, shape: KeyShape, x: Array, y: Array, depth: Array) -> Arra
 
 def dimples(dice: Dice, shape: KeyShape, x: Array, y: Array) -> Array:
     relief = np.zeros((y.size, x.size), np.float32)
-    milled = dice.chance(0.3)
+    milled = dice.chance(0.45)
     for row in [dice.uniform(-0.33, 0.33) * shape.width for _ in range(dice.randint(1, 2))]:
         for along in np.arange(dice.uniform(3, 8), shape.tip - 2, dice.uniform(2.8, 4.5)):
             radius = dice.uniform(0.6, 1.7)
@@ -153,20 +166,30 @@ def paint_key(dice: Dice, shape: KeyShape, per_mm: float, around: Surroundings) 
     depth = np.maximum(depth_in(face) - 1 + face - 0.5, 0) / np.float32(per_mm)
 
     bevel = dice.spread(0.08, 0.5)
-    relief = grooves(dice, shape, x, y) + stamps(dice, shape, depth, from_mm, per_mm)
+    channels = grooves(dice, shape, x, y)
+    relief = channels + stamps(dice, shape, depth, from_mm, per_mm)
     relief -= np.maximum(1 - depth / bevel, 0) ** 2 * bevel * dice.spread(0.2, 1.3)
-    if shape.kind == "uncut" and dice.chance(0.9):
-        relief += dimples(dice, shape, x, y)
+    pits = dimples(dice, shape, x, y) if shape.kind == "uncut" and dice.chance(0.9) else np.zeros_like(face)
+    relief += pits
     # The hardest key to trace is a dull one, in the colour of its own shadow.
-    dull = dice.chance(0.3) and around.shadow.max() < 2.5 * around.shadow.min()
+    dull = dice.chance(0.85 if around.diffuse else 0.3) and around.shadow.max() < 2.5 * around.shadow.min()
     colour = (
-        np.maximum(around.shadow, 0.02) * dice.spread(0.6, 1.4) * dice.tint(0.04)
+        np.maximum(around.shadow + (around.ground - around.shadow) * dice.random() ** 3, 0.03)
+        * np.exp(dice.gauss(0.03, 0.18))
+        * dice.tint(0.04)
         if dull
         else metal_colour(dice, around.ground)
     )
     colours = shade_metal(
         dice, relief.astype(np.float32), per_mm, colour, dice.uniform(0.08, 0.5) if dull else dice.uniform(0.15, 1.7)
     )
+    # A dark pit at the edge looks much like a cut.
+    colours = scaled(colours, np.exp(np.clip(-4 * pits, 0, 1) * dice.triangular(-2.5, 0.5, 0)))
+    if dull and dice.chance(0.75):
+        # Its grooves may still catch the lamp.
+        lit = np.clip(slopes(blur(channels.astype(np.float32), 0.5) * np.float32(per_mm))[1] * 3, -1, 1)
+        glints = np.exp(-(((lit - dice.uniform(-1, 1)) / 0.25) ** 2)) * np.abs(lit) * dice.uniform(0, 1.8)
+        colours = scaled(colours, np.exp(lit * dice.gauss(0, 0.6) + np.abs(lit) * dice.gauss(0, 0.4) + glints))
     across, down = slopes(blur(face, 0.2 * per_mm))
     if dice.chance(0.6):
         facing = -(across * around.to_lamp[0] + down * around.to_lamp[1]) / (np.hypot(across, down) + 1e-4)
@@ -174,12 +197,14 @@ def paint_key(dice: Dice, shape: KeyShape, per_mm: float, around: Surroundings) 
         colours += tinted(rim.astype(np.float32), colour * dice.spread(0.4, 5))
     if shape.kind != "lever" and dice.chance(0.1 if dull else 0.45):
         colours = colours * milled_bands(dice, shape, x, y)
-    if shape.kind != "lever" and not dull and dice.chance(0.4):
+    if shape.kind != "lever" and not dull and dice.chance(0.5):
         colours = over(colours, glint(dice, around.ground, size, per_mm), lands(dice, shape, x, y, depth))
-    if dice.chance(0.25):
+    if dice.chance(0.1 if dull else 0.25):
         # Cutting and wear bare the brass under the plating.
         bared = np.clip(1.5 - depth / dice.uniform(0.15, 0.8), 0, 1) * np.clip(dice.noise(size, 4 * per_mm) + 0.6, 0, 1)
         colours = over(colours, colours * METALS[3] * dice.spread(0.3, 3), bared)
+    if shape.kind != "lever" and dice.chance(0.1):
+        colours = over(colours, printed(dice, size, per_mm), np.clip(depth / dice.spread(0.03, 0.5), 0, 1))
     if shape.kind != "lever" and dice.chance(0.6 if shape.kind == "two edges" else 0.14):
         across, down = slopes(
             blur(np.sqrt(np.minimum(depth, dice.uniform(1, 6))), per_mm * 0.3) * per_mm + relief * per_mm
@@ -191,6 +216,9 @@ def paint_key(dice: Dice, shape: KeyShape, per_mm: float, around: Surroundings) 
     lean = dice.gauss(0, 0.4) * np.array([0.6, 0]) + dice.gauss(0, 0.4) * np.array([0, 1])
     alpha = np.maximum(face, swept(face, np.clip(lean * dice.choice((0.3, 0.5, 1)), -1.1, 1.1) * per_mm))
     across, down = slopes(blur(face, 0.5 * per_mm) * np.float32(2 * per_mm))
+    if dice.chance(0.4):
+        # Seen at a glance, a wall mirrors the table at its foot, so the table is let through.
+        alpha = face + (alpha - face) * dice.uniform(0.1, 0.7)
     wall = (
         colour * dice.spread(0.15, 1.4)
         if dice.chance(0.75)

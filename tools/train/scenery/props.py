@@ -92,6 +92,18 @@ def lay_long_thing(stage: Stage, start: Array, angle: float, length: float) -> N
         )
 
 
+def lay_vessel(stage: Stage, neck: Array, angle: float, length: float) -> None:
+    """A bottle, a lamp or a cup on a stem: round in section, with a body where a key has its head."""
+    dice = stage.dice
+    along = np.linspace(-dice.spread(0.4, 2.5), dice.spread(0.8, 1.6), 40)
+    knots = np.linspace(along[0], along[-1], dice.randint(5, 12))
+    widths = [dice.uniform(0.2, 0.55) if knot < 0 else dice.spread(0.04, 0.25) for knot in knots]
+    radii = np.convolve(np.interp(along, knots, widths), np.ones(3) / 3, "same")
+    side = (np.concatenate([along + 1j * radii, (along - 1j * radii)[::-1]])) * np.exp(1j * angle)
+    outline = neck + np.stack([side.real, side.imag], 1) * length * stage.per_mm
+    lay_solid(stage, fill(blank(stage.size), outline), length * dice.uniform(0.2, 0.5), dice.chance(0.5))
+
+
 def lay_tiles(stage: Stage, at: Array, angle: float) -> None:
     """Rows of buttons, books or tiles, whose gaps run like a toothed blade."""
     dice, per_mm = stage.dice, stage.per_mm

@@ -6,12 +6,12 @@ import cv2
 import numpy as np
 
 from .brush import blank, blur, fill, project, stroke, unit
-from .camera import photograph
+from .camera import photograph, photograph_from_afar
 from .dice import Array, Dice, Size, heading
-from .grounds import draw_ground, room
+from .grounds import draw_ground, paper, room
 from .hands import lay_fist, lay_palm, lay_thumb, skin_colour
 from .key_shapes import KeyShape, draw_shape
-from .props import lay_long_thing, lay_prop, lay_ring, lay_tiles
+from .props import lay_long_thing, lay_prop, lay_ring, lay_tiles, lay_vessel
 from .stage import PlacedKey, Stage, placement
 
 WIDE_SIZE = (200, 200)
@@ -20,6 +20,8 @@ CLOSE_NECK = np.array([218, 128])
 CLOSE_BLADE = 160
 # The share of pinched keys that are held by the blade.
 BY_THE_BLADE = 0.35
+# The share of scenes on a table that are lit as by a window.
+DIFFUSE = 0.42
 
 
 @dataclass
@@ -67,8 +69,10 @@ def truth_of(key: PlacedKey, per_mm: float) -> KeyTruth:
 
 
 def set_stage(dice: Dice, size: Size, per_mm: float, far: bool, props: int) -> Stage:
-    ground = room(dice, size, per_mm) if far and dice.chance(0.55) else draw_ground(dice, size, per_mm)
-    stage = Stage(dice, blur(ground, per_mm * dice.spread(0.1, 1.5)) if far else ground, per_mm)
+    diffuse = not far and dice.chance(DIFFUSE)
+    draw = room if far and dice.chance(0.55) else paper if diffuse and dice.chance(0.5) else draw_ground
+    ground = draw(dice, size, per_mm)
+    stage = Stage(dice, blur(ground, per_mm * dice.spread(0.1, 1.5)) if far else ground, per_mm, diffuse)
     for _ in range(props):
         lay_prop(stage)
     return stage
@@ -105,6 +109,10 @@ def arrange(stage: Stage, setting: str, shape: KeyShape, neck: Array, angle: flo
         lay_fist(stage, grip, wrist, skin)
     elif setting == "bunch":
         lay_fanned(fan[:below])
+    elif setting == "clutter":
+        away = angle + dice.gauss(0, 1.2)
+        beside = neck + (tip - neck) * min(1, dice.uniform(0.3, 1.5)) + heading(away) * per_mm * dice.uniform(5, 13)
+        lay_long_thing(stage, beside, away + dice.gauss(0, 0.8), dice.uniform(15, 60))
     elif setting == "row":
         for side in (-1, 1):
             other, reversed_ = draw_shape(dice), dice.chance(0.3)
@@ -112,7 +120,9 @@ def arrange(stage: Stage, setting: str, shape: KeyShape, neck: Array, angle: flo
             stage.lay_key(
                 other, placement(dice, (other.neck, 0), at, angle + dice.gauss(np.pi * reversed_, 0.18), per_mm)
             )
-    lift = {"pinch": dice.uniform(8, 40), "palm": dice.uniform(1.5, 5) * dice.chance(0.5)}.get(setting, 0)
+    # A thick head holds the blade off the table.
+    propped = dice.uniform(2.5, 5.5) * dice.chance(0.15)
+    lift = {"pinch": dice.uniform(8, 40), "palm": dice.uniform(1.5, 5) * dice.chance(0.5)}.get(setting, propped)
     key = stage.lay_key(shape, to_picture, lift)
     if setting == "bunch":
         lay_fanned(fan[below:])
@@ -123,7 +133,7 @@ def arrange(stage: Stage, setting: str, shape: KeyShape, neck: Array, angle: flo
     return key
 
 
-SETTINGS = {"alone": 49, "palm": 14, "pinch": 19, "bunch": 11, "row": 7}
+SETTINGS = {"alone": 50, "palm": 13, "pinch": 16, "bunch": 9, "row": 5, "clutter": 7}
 
 
 def pick_setting(dice: Dice) -> str:
@@ -147,8 +157,10 @@ def cast_key_shadow(stage: Stage, neck: Array, angle: float) -> None:
 def lay_decoy(stage: Stage, at: Array, angle: float, length: float) -> None:
     dice, skin = stage.dice, skin_colour(stage.dice)
     style = dice.random()
-    if style < 0.35:
+    if style < 0.23:
         lay_long_thing(stage, at, angle, length)
+    elif style < 0.38:
+        lay_vessel(stage, at, angle, length)
     elif style < 0.5:
         lay_palm(stage, at, skin, dice.choice((0, np.pi)) + angle + dice.gauss(0, 0.2))
     elif style < 0.62:
@@ -157,7 +169,7 @@ def lay_decoy(stage: Stage, at: Array, angle: float, length: float) -> None:
         way = heading(angle + dice.gauss(0, 0.05)) * stage.per_mm
         seam = np.array([at - way * dice.spread(5, 200), at + way * length * dice.spread(1, 6)])
         stage.shade(unit(stroke(blank(stage.size), seam, stage.per_mm * dice.spread(0.7, 8))), dice.spread(0.05, 0.6))
-    elif style < 0.86 and dice.chance(0.5):
+    elif style < 0.86 and dice.chance(0.65):
         lay_tiles(stage, at, angle)
     elif style < 0.86:
         lay_fist(stage, at, angle + np.pi, skin)
@@ -190,12 +202,16 @@ def draw_wide(seed: int) -> Scene:
 def draw_close(seed: int) -> Scene:
     dice = Dice(seed)
     shape = draw_shape(dice)
-    per_mm = CLOSE_BLADE * dice.uniform(0.98, 1.08) / (shape.tip - shape.neck)
-    setting = pick_setting(dice) if dice.chance(0.87) else "none"
-    far = setting == "pinch" or (setting == "none" and dice.chance(0.5))
-    stage = set_stage(dice, CLOSE_SIZE, per_mm, far, dice.choice((0, 0, 0, 0, 1, 2)))
+    # The second look at a lever key is closer.
+    blade = CLOSE_BLADE * dice.uniform(0.98, 1.08) * (1.27 if shape.kind == "lever" else 1)
+    per_mm = blade / (shape.tip - shape.neck)
+    setting = pick_setting(dice) if dice.chance(0.8) else "none"
+    far = setting == "pinch" or (setting == "none" and dice.chance(0.7))
+    props = dice.choice((0, 1, 3, 6) if setting == "none" else (0, 0, 0, 0, 1, 2))
+    stage = set_stage(dice, CLOSE_SIZE, per_mm, far, props)
     if setting == "none":
         lay_decoy(stage, CLOSE_NECK, 0, CLOSE_BLADE / per_mm)
-        return Scene(photograph(dice, stage.picture, per_mm, 1.5), [])
-    key = arrange(stage, setting, shape, CLOSE_NECK, 0)
-    return Scene(photograph(dice, stage.picture, per_mm, 1.5), [truth_of(key, per_mm)])
+    keys = [] if setting == "none" else [truth_of(arrange(stage, setting, shape, CLOSE_NECK, 0), per_mm)]
+    if dice.chance(0.25):
+        return Scene(photograph_from_afar(dice, stage.picture, per_mm), keys)
+    return Scene(photograph(dice, stage.picture, per_mm, 1.3), keys)
