@@ -23,7 +23,7 @@ interface Spans {
 }
 
 /** Hundredths of the blade, from clear of the head to short of the point. Lengths below are in these spans. */
-const STATIONS = Array.from({ length: 77 }, (_, n) => 0.19 + n / 100);
+const STATIONS = Array.from({ length: 74 }, (_, n) => 0.19 + n / 100);
 const CUT_WIDTH = { flat: 5, lever: 3 };
 /** A shoulder falls this far within `run` spans, more steeply than any cut, and lies in the first `within`. */
 const SHOULDER = { fall: 0.042, run: 3, within: 18 };
@@ -32,8 +32,12 @@ const SHOULDER = { fall: 0.042, run: 3, within: 18 };
  * better all the rest fits, the more a single place is taken for a slip of the trace, up to 0.5 mm.
  */
 const LEAST_DIFFERENCE = { atSure: 0.01, perScore: 0.04 };
+/** Those hold for an edge that is trusted this much. A fainter one slips further, and a plainer one less far. */
+const USUAL_TRUST = 0.75;
 /** A cut that is trusted less than this, in either photo, was not seen. A second cut edge must show more plainly. */
-const LEAST_TRUST = [0.25, 0.7];
+const LEAST_TRUST = [0.2, 0.7];
+/** A second cut edge mostly repeats the first, and is the one in shadow, so it must differ by more. */
+const LENIENCE = [1, 1.5];
 
 /** Lowers each height to the least beside it. The floors of the cuts open the lock; the teeth between them glint and wear. */
 const floorsOf = (heights: Float64Array) =>
@@ -45,11 +49,22 @@ function pastShoulder({ heights }: Spans): number {
 	return 0;
 }
 
+/** The spans of the two walls of a lever key's bit, where the least slip along the blade is a great change of height. */
+function wallsOf(steps: Float64Array): number[] {
+	const floor = Math.min(...steps);
+	const raised = Array.from(steps, (height) => height > floor);
+	return [raised.indexOf(true), raised.lastIndexOf(true)];
+}
+
 /** For each stretch as wide as a cut: where it is, by how much the two edges differ there, and how well it was seen. */
 function stretchesOf(stray: Spans, saved: Spans, lever: boolean) {
-	const [ours, theirs] = [stray.heights, saved.heights].map(lever ? stepsOf : floorsOf);
+	const [ours, theirs] = [stray, saved].map(({ heights }) =>
+		lever ? stepsOf(heights, saved.heights) : floorsOf(heights),
+	);
+	const skipped = lever ? [ours, theirs].flatMap(wallsOf) : [];
 	// On a slope, a small slip along the blade looks like a large change of height: allow half a span each way.
 	const gaps = ours.map((height, n) => {
+		if (skipped.includes(n)) return 0;
 		const near = [n - 1, n, n + 1].map((beside) => (theirs[n] + (theirs[beside] ?? theirs[n])) / 2);
 		return Math.max(0, height - Math.max(...near)) + Math.min(0, height - Math.min(...near));
 	});
@@ -70,6 +85,7 @@ export function compareCuts(stray: KeyShape, saved: KeyShape): CutComparison {
 		.map(({ x, y }) => toPhoto(frameOf(face.pose), x, y));
 	const strayPose = { shoulder, tip, mirrored: face.pose.mirrored };
 	const least = LEAST_DIFFERENCE.atSure + LEAST_DIFFERENCE.perScore * Math.max(0, score - SURE_SCORE);
+	const lever = saved.kind === "lever";
 	const doubleSided = [face, saved].every(({ kind, edges }) => kind === "cut" && showsCuts(edges[1]));
 
 	const sides = (doubleSided ? [0, 1] : [0]).map((side) => {
@@ -77,11 +93,13 @@ export function compareCuts(stray: KeyShape, saved: KeyShape): CutComparison {
 		const [heights, trust] = [saved.edges[side].heights, saved.edges[side].trust].map((values) =>
 			meansBetween(values, STATIONS),
 		);
-		const stretches = stretchesOf(ours, { heights, trust }, saved.kind === "lever");
-		const differing = stretches.filter(({ trust: seen, gap }) => seen >= LEAST_TRUST[side] && gap >= least);
-		const worst = differing.filter(
-			(one) => !differing.some((other) => other.gap > one.gap && Math.abs(other.span - one.span) < 2 * CUT_WIDTH.flat),
-		);
+		const stretches = stretchesOf(ours, { heights, trust }, lever);
+		const allowedAt = (seen: number) => least * LENIENCE[side] * (lever ? 1 : 1 + USUAL_TRUST - seen);
+		const differing = stretches.filter(({ trust: seen, gap }) => seen >= LEAST_TRUST[side] && gap >= allowedAt(seen));
+		const worst: typeof differing = [];
+		for (const one of differing.sort((a, b) => b.gap - a.gap)) {
+			if (worst.every(({ span }) => Math.abs(span - one.span) >= 2 * CUT_WIDTH.flat)) worst.push(one);
+		}
 		const pointOn = (pose: BladePose, of: Float64Array, span: number) =>
 			toPhoto(frameOf(pose), STATIONS[span], OUTWARD[side] * of[span]);
 		return {

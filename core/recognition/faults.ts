@@ -23,19 +23,23 @@ export interface Check {
 /** In blade lengths from the neck: no key is cut nearer to its head. */
 const FIRST_CUT = 0.2;
 /** For something that is all in view; and for something that is not, of which it is easier to be wrong. */
-const LEAST_KEY_ODDS = { whole: 2.5, partial: 5.5 };
+const LEAST_KEY_ODDS = { whole: 3, partial: 5.5 };
+/** What is no key seldom has a clear edge: the log-odds that are lost for each unit of clarity under `usual`. */
+const FAINT_EDGE = { usual: 0.7, cost: 8 };
 const LEAST_ROOM = 0.012;
 const LEAST_SHOWN = 0.7;
 const WIDE_STEP = 4;
 
 /** The change across the blade over one pixel beside that over four: 1/4 for hard edges, 1/16 for ramps. */
-function sharpnessOf({ width, height, data }: Pixels): number {
-	const green = (x: number, y: number) =>
-		data[4 * (y * width + x) + 1] + data[4 * (y * width + x) + 5] + data[4 * (y * width + x) + 9];
+function sharpnessOf({ width, height, data }: Pixels, rowsPerPixel: number): number {
 	let narrow = 0;
 	let wide = 1;
 	for (let x = Math.round(0.4 * width); x < 0.85 * width; x += 4) {
-		const line = Array.from({ length: height / 2 }, (_, n) => green(x, height / 4 + n));
+		const line = Array.from({ length: height / 2 }, (_, n) => height / 2 + rowsPerPixel * (n - height / 4))
+			.map((y) => 4 * (y * width + x))
+			// The rim of the close-up is no edge in the photo.
+			.filter((at) => data[at + 3] > 0 && data[at + 11] > 0)
+			.map((at) => data[at + 1] + data[at + 5] + data[at + 9]);
 		for (let n = WIDE_STEP; n < line.length; n++) {
 			narrow += (line[n] - line[n - 1]) ** 2;
 			wide += (line[n] - line[n - WIDE_STEP]) ** 2;
@@ -44,21 +48,26 @@ function sharpnessOf({ width, height, data }: Pixels): number {
 	return narrow / wide;
 }
 
+/** From 0 to 1, how sure the tracer is of the cuts that are in view. */
+export const clarityOf = ({ edges }: KeyShape) =>
+	mean(stretchOf(edges[0].trust, FIRST_CUT, 1).filter((trust) => trust > 0)) || 0;
+
 /** Refusals come first, each before those that it would also cause. */
-export function checksOf({ likelihood }: Candidate, trace: Trace, { edges }: KeyShape, picture: Size): Check[] {
+export function checksOf({ likelihood }: Candidate, trace: Trace, shape: KeyShape, picture: Size): Check[] {
 	const frame = frameBetween(trace.neck, trace.tip);
 	const sides = trace.sides.map((side) => side.filter((point) => toFrame(frame, point).x > FIRST_CUT));
 	const least = (measure: (side: (typeof sides)[number]) => number) => Math.min(...sides.map(measure)) || 0;
 	const inFrame =
 		least((side) => Math.min(...[...side, trace.tip].map((point) => insetOf(point, picture)))) / lengthOf(trace);
 	const shown = least((side) => mean(side.map(({ hidden }) => +(hidden < 0.5))));
-	const clarity = mean(stretchOf(edges[0].trust, FIRST_CUT, 1).filter((trust) => trust > 0));
-	const sharpness = sharpnessOf(trace.strip);
+	const clarity = clarityOf(shape);
+	// A lever key's strip is laid closer, which spreads each edge over more rows.
+	const sharpness = sharpnessOf(trace.strip, shape.kind === "lever" ? 2 : 1);
 	const unclear = sharpness < 0.1 ? "blurred" : "low-contrast";
 	return [
 		{
 			name: "log-odds of a key",
-			value: trace.key + Math.log(likelihood),
+			value: trace.key + Math.log(likelihood) - FAINT_EDGE.cost * Math.max(0, FAINT_EDGE.usual - clarity),
 			least: inFrame < LEAST_ROOM || shown < LEAST_SHOWN ? LEAST_KEY_ODDS.partial : LEAST_KEY_ODDS.whole,
 			fault: "no-key",
 		},

@@ -1,6 +1,6 @@
 import { SPANS } from "./describe/profile";
-import { closestReading, facesOf } from "./describe/readings";
-import { FINGERPRINT_LENGTH, type Signature } from "./fingerprint";
+import { blendOf, closestReading } from "./describe/readings";
+import type { Signature } from "./fingerprint";
 import { quantile } from "./math/numbers";
 import { type Match, MATCH_SCORE, product, scoreSignatures, SURE_SCORE } from "./score";
 import type { KeyShape } from "./shape";
@@ -12,10 +12,7 @@ const PAST_PROFILE = 2 * SPANS;
 
 /** The `count` saved signatures that are most like any first reading of the stray, likeliest first. */
 export function likeliest<Saved extends Signature>(stray: KeyShape, library: readonly Saved[], count: number): Saved[] {
-	const blend = new Float32Array(FINGERPRINT_LENGTH);
-	for (const { fingerprint } of facesOf(stray).flatMap(({ readings }) => readings)) {
-		for (let n = 0; n < FINGERPRINT_LENGTH; n++) blend[n] += fingerprint[n];
-	}
+	const blend = blendOf(stray);
 	const promises = Float32Array.from(library, ({ fingerprint }) => product(blend, fingerprint, PAST_PROFILE) || 0);
 	const least =
 		library.length > count ? quantile(promises, (library.length - count) / (library.length - 1)) : -Infinity;
@@ -36,7 +33,7 @@ export function matchKey(
 	const best = new Map<string, number>();
 	let highest = -Infinity;
 	for (const [place, saved] of likeliest(stray.shape, library, SHORTLIST.most).entries()) {
-		if (place === SHORTLIST.first && highest >= SURE_SCORE) break;
+		if (place === SHORTLIST.first && highest >= Math.max(SURE_SCORE, least)) break;
 		const score = Math.max(scoreSignatures(stray.signature, saved), closestReading(stray.shape, saved).score);
 		highest = Math.max(highest, score);
 		if (score >= least && score > (best.get(saved.keyId) ?? -Infinity)) best.set(saved.keyId, score);

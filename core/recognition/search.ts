@@ -1,4 +1,4 @@
-import { type Check, checksOf, firstFailed } from "./faults";
+import { type Check, checksOf, clarityOf, firstFailed } from "./faults";
 import type { Picture, Region } from "./image/picture";
 import { regionAround, wholeOf } from "./image/regions";
 import { type Axis, type Candidate, candidatesOf, isSameBlade } from "./locate/candidates";
@@ -12,7 +12,7 @@ import { closeUpOf, stripFrameFor } from "./trace/strip";
 import { type Trace, traceKey } from "./trace/trace-key";
 
 /** All that was made of one candidate. */
-export interface Sighting {
+export interface TracedCandidate {
 	candidate: Candidate;
 	trace: Trace;
 	shape: KeyShape;
@@ -20,9 +20,9 @@ export interface Sighting {
 }
 
 export interface Search {
-	/** The last that was looked at. */
+	/** The one in which a key was found, or else the first. */
 	overview: Overview;
-	sightings: Sighting[];
+	traced: TracedCandidate[];
 }
 
 const MOST_KEYS = 8;
@@ -34,12 +34,13 @@ const MISFIT = { least: 0.15, most: 1.3 };
 const MOST_TRACES = 3;
 /** The tracer's log-odds of a key. */
 const WORTH_RETRACING = -2;
-const FURTHER_VIEWS = 2;
+/** How many more traces a photo to save is given, by whether its cuts are as clear as `clarity`. */
+const FURTHER_VIEWS = { clarity: 0.75, clear: 1, faint: 5 };
 const FINDING_SHARE = 0.4;
 
 const axisOf = ({ pose }: KeyShape): Axis => ({ neck: pose.shoulder, tip: pose.tip });
 
-export const isKey = ({ checks }: Sighting) => firstFailed(checks)?.fault !== "no-key";
+export const isKey = ({ checks }: TracedCandidate) => firstFailed(checks)?.fault !== "no-key";
 
 /** By how much a key lies off the frame that it was traced in, in the frame's lengths. */
 function misfit(frame: Frame, shape: KeyShape): number {
@@ -48,7 +49,7 @@ function misfit(frame: Frame, shape: KeyShape): number {
 	return (apart(0) + apart(1)) / Math.hypot(frame.along.x, frame.along.y);
 }
 
-async function sight(picture: Picture, candidate: Candidate, pause?: Pause): Promise<Sighting> {
+async function traceCandidate(picture: Picture, candidate: Candidate, pause?: Pause): Promise<TracedCandidate> {
 	let frame = frameBetween(candidate.neck, candidate.tip);
 	for (let tries = 1; ; tries++) {
 		const trace = await traceKey(await closeUpOf(picture, frame), frame, pause);
@@ -60,28 +61,26 @@ async function sight(picture: Picture, candidate: Candidate, pause?: Pause): Pro
 	}
 }
 
-/** The same key, from a few more traces of it. */
-export async function refine(picture: Picture, sighting: Sighting, pause?: Pause): Promise<Sighting> {
-	return {
-		...sighting,
-		shape: poseKey([sighting.trace, ...(await retrace(picture, sighting.shape, FURTHER_VIEWS, pause))]),
-	};
+/** The same key, from more traces of it. */
+export async function refine(picture: Picture, { trace, shape }: TracedCandidate, pause?: Pause): Promise<KeyShape> {
+	const { clarity, clear, faint } = FURTHER_VIEWS;
+	return poseKey([trace, ...(await retrace(picture, shape, clarityOf(shape) < clarity ? faint : clear, pause))]);
 }
 
 /** Marks the blades in a region, on an overview of `area` pixels, and traces each. */
 export async function searchRegion(picture: Picture, region: Region, area: number, pause?: Pause): Promise<Search> {
 	const overview = await markBlades(picture, region, area, pause && ((done) => pause(FINDING_SHARE * done)));
 	const candidates = candidatesOf(overview.cells);
-	const sightings: Sighting[] = [];
+	const traced: TracedCandidate[] = [];
 	for (const [index, candidate] of candidates.entries()) {
-		const keys = sightings.filter(isKey).map(({ shape }) => axisOf(shape));
-		if (keys.length === MOST_KEYS || sightings.length - keys.length === MOST_FAILURES) break;
+		const keys = traced.filter(isKey).map(({ shape }) => axisOf(shape));
+		if (keys.length === MOST_KEYS || traced.length - keys.length === MOST_FAILURES) break;
 		if ((keys.length > 0 && candidate.likelihood < LIKELY) || keys.some((key) => isSameBlade(key, candidate))) continue;
 		const progress = (done: number) => FINDING_SHARE + ((1 - FINDING_SHARE) * (index + done)) / candidates.length;
-		const sighting = await sight(picture, candidate, pause && ((done) => pause(progress(done))));
-		if (!keys.some((key) => isSameBlade(key, axisOf(sighting.shape)))) sightings.push(sighting);
+		const found = await traceCandidate(picture, candidate, pause && ((done) => pause(progress(done))));
+		if (!keys.some((key) => isSameBlade(key, axisOf(found.shape)))) traced.push(found);
 	}
-	return { overview, sightings };
+	return { overview, traced };
 }
 
 /** Looks at the whole picture, then for a key that fills it; or ever closer round a point. Stops once it has a key. */
@@ -91,10 +90,10 @@ export async function search(picture: Picture, { near, pause }: { near?: Point; 
 		? [4, 8, 2].map((parts) => [regionAround(picture, [near], side / parts), OVERVIEW_PIXELS])
 		: [1, 4].map((parts) => [wholeOf(picture), OVERVIEW_PIXELS / parts]);
 	const usual = await searchRegion(picture, ...first, pause);
-	if (usual.sightings.some(isKey)) return usual;
+	if (usual.traced.some(isKey)) return usual;
 	for (const look of others) {
 		const found = await searchRegion(picture, ...look, pause && (() => pause(1)));
-		if (found.sightings.some(isKey)) return found;
+		if (found.traced.some(isKey)) return found;
 	}
 	return usual;
 }

@@ -25,7 +25,7 @@ const numbers = (count, most, seed) =>
 	fc.sample(fc.oneof(fc.constant(0), fc.integer({ min: -most, max: most })), { numRuns: count, seed });
 const side = fc.integer({ min: 2, max: 7 });
 
-test("three sums in one double give what a plain convolution does", () => {
+test("three sums in one double give what a plain convolution does, in every cell or in those wanted", () => {
 	function holds(width, height, [kernel, stride], channels, seed) {
 		const inputs = 2;
 		const dense = numbers(width * height * inputs, 30, seed);
@@ -50,6 +50,11 @@ test("three sums in one double give what a plain convolution does", () => {
 			return Math.max(0, Math.round(sum / 4 + biases[channel]));
 		});
 		expect(denseOf(result)).toEqual(expected);
+
+		const wanted = Uint8Array.from(numbers(result.width * result.height, 1, seed + 3));
+		expect(denseOf(convolve(sparseOf(dense, width, height, inputs), step, wanted))).toEqual(
+			expected.map((value, at) => (wanted[Math.floor(at / channels)] ? value : 0)),
+		);
 	}
 	const window = fc.constantFrom([1, 1], [3, 1], [3, 2], [4, 2]);
 	fc.assert(fc.property(side, side, window, fc.constantFrom(6, 12, 24, 36), fc.nat(999), holds), {

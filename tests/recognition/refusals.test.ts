@@ -38,6 +38,16 @@ test.each([0.55, 0.7, 0.85, 0.96])("a blade that leaves the photo %s of the way 
 	expect(await outcomesOf((image) => image.extract({ left: 0, top: 0, width, height: 768 }))).toEqual(["cut-off"]);
 });
 
+test.each(["k002-library", "k091-library"])("%s is not called blurred for lying near the photo's rim", async (name) => {
+	const frame = frameOf((await read(name)).shape.pose);
+	const lowest = Math.max(...[0.2, 1].flatMap((x) => [-0.05, 0.05].map((y) => toPhoto(frame, x, y).y)));
+	for (const room of [40, 46, 52, 58]) {
+		const height = Math.round(lowest + room);
+		const [{ reading }] = await findAltered(name, (image) => image.extract({ left: 0, top: 0, width: 1024, height }));
+		expect(reading).toMatchObject({ ok: true });
+	}
+});
+
 test("a head that leaves the photo, or lies under a finger, spoils nothing", async () => {
 	const left = Math.round((await along(-0.4)).x);
 	expect(await outcomesOf((image) => image.extract({ left, top: 0, width: 1024 - left, height: 768 }))).toEqual([

@@ -29,6 +29,25 @@ test.each([0.3, 0.55, 0.8])(
 	},
 );
 
+test("a slip that passes on a faint edge is a different cut on a plain one", async () => {
+	const saved = withEdge(await shapeOf("k002-library"), "trust", 0, 1, () => 1);
+	const slipped = withEdge(saved, "heights", 0.5, 0.6, (height) => height - 0.016);
+	const outcomeAt = (trust) =>
+		compareCuts(
+			withEdge(slipped, "trust", 0, 1, () => trust),
+			saved,
+		).outcome;
+	expect([1, 0.3].map(outcomeAt)).toEqual(["different", "same"]);
+});
+
+test("a lever key with a lower bit is marked on the bit alone", async () => {
+	const saved = await shapeOf("k090-library");
+	const stray = withEdge(saved, "heights", 0.5, 1, (height) => Math.min(height, 0.17));
+	const places = compareCuts(stray, saved).differences.map(({ onSaved }) => toFrame(frameOf(saved.pose), onSaved).x);
+	expect([1, 2]).toContain(places.length);
+	expect(Math.min(...places)).toBeGreaterThan(0.6);
+});
+
 test.each([
 	["k004-guided", "k005-library"],
 	["k034-guided", "k035-library"],

@@ -5,7 +5,7 @@ import type { Pixels } from "@/core/recognition/image/pixels";
 import { wholeOf } from "@/core/recognition/image/regions";
 import { fitWithin } from "@/core/library/open-picture";
 import type { Point } from "@/core/recognition/math/geometry";
-import { search, type Sighting } from "@/core/recognition/search";
+import { search, type TracedCandidate } from "@/core/recognition/search";
 import { alongAt, outlineOf, OUTWARD } from "@/core/recognition/shape";
 
 const PANEL = { width: 640, height: 480 };
@@ -29,7 +29,7 @@ const text = ({ x, y }: Point, size: number, words: string, colour = "white") =>
 	`<text x="${x}" y="${y}" font-size="${size}" font-family="sans-serif" fill="${colour}">${words}</text>`;
 
 /** What the tracer was given, the edges in the standard pose (greener where trusted more), and each check. */
-async function sightingRow({ trace, shape, checks }: Sighting, number: number) {
+async function candidateRow({ trace, shape, checks }: TracedCandidate, number: number) {
 	const top = PANEL.height + (number - 1) * ROW;
 	const dots = shape.edges.flatMap(({ heights, trust }, side) =>
 		Array.from(
@@ -57,7 +57,7 @@ async function sightingRow({ trace, shape, checks }: Sighting, number: number) {
 
 /** Draws every stage of reading a picture as a PNG, and says of each candidate which check it failed first. */
 export async function inspect(picture: Picture) {
-	const { overview, sightings } = await search(picture);
+	const { overview, traced } = await search(picture);
 	const { width, height } = picture;
 	const pen = Math.max(width, height) / PANEL.width;
 	const small = await image(overview.pixels, width, height);
@@ -66,22 +66,22 @@ export async function inspect(picture: Picture) {
 		({ centre: { x, y }, blade, head }) =>
 			`<circle cx="${x}" cy="${y}" r="${7 * pen}" fill="${blade > head ? "lime" : "blue"}" opacity="${0.7 * Math.max(blade, head)}"/>`,
 	);
-	const axes = sightings.map(
+	const axes = traced.map(
 		({ candidate: { neck, tip } }, n) => line([neck, tip], "red", 2 * pen) + text(tip, 24 * pen, `${n + 1}`, "red"),
 	);
-	const outlines = sightings.flatMap(({ shape }) => outlineOf(shape).map((points) => line(points, "lime", pen)));
+	const outlines = traced.flatMap(({ shape }) => outlineOf(shape).map((points) => line(points, "lime", pen)));
 	const stages = [small + marks.join(""), small + axes.join(""), whole + outlines.join("")].map((content, column) =>
 		panel(column, 0, PANEL.height, `0 0 ${width} ${height}`, content),
 	);
-	const rows = await Promise.all(sightings.map((sighting, n) => sightingRow(sighting, n + 1)));
+	const rows = await Promise.all(traced.map((candidate, n) => candidateRow(candidate, n + 1)));
 	const size = `width="${3 * PANEL.width}" height="${PANEL.height + rows.length * ROW}"`;
 	const drawing = `<svg xmlns="http://www.w3.org/2000/svg" ${size}><rect ${size}/>${[...stages, ...rows].join("")}</svg>`;
 	return {
 		png: await sharp(Buffer.from(drawing)).png().toBuffer(),
 		report:
-			sightings.length === 0
+			traced.length === 0
 				? ["The finder marked no blade: no-key."]
-				: sightings.map(({ checks, shape }, n) => {
+				: traced.map(({ checks, shape }, n) => {
 						const failed = firstFailed(checks);
 						return failed
 							? `${n + 1}: ${failed.fault}, as "${failed.name}" is ${failed.value.toFixed(2)} and must be ${failed.least}.`

@@ -20,8 +20,8 @@ const CLEARLY_CENTRAL = 0.2;
 /** The key in the middle of a picture. None if another could as well be meant: it would be named in its place. */
 async function centralKey(picture: Picture): Promise<KeyShape | undefined> {
 	for (const share of AREAS) {
-		const { sightings } = await searchRegion(picture, wholeOf(picture), share * OVERVIEW_PIXELS);
-		const [first, second] = sightings
+		const { traced } = await searchRegion(picture, wholeOf(picture), share * OVERVIEW_PIXELS);
+		const [first, second] = traced
 			.filter(isKey)
 			.map(({ shape }) => ({ shape, apart: offCentre(picture, shape.pose) }))
 			.sort((a, b) => a.apart - b.apart);

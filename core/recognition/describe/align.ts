@@ -1,5 +1,5 @@
 import type { Point } from "@/core/recognition/math/geometry";
-import { solve, valueAt } from "@/core/recognition/math/numbers";
+import { clamp, solve, valueAt } from "@/core/recognition/math/numbers";
 import { columnAt, type Edge, type KeyShape, OUTWARD } from "@/core/recognition/shape";
 import { HEAD_SPANS, meansBetween, type Profile, SPANS, stationsOf } from "./profile";
 
@@ -15,11 +15,13 @@ const PARTS = USUAL.length;
 
 const ROUNDS = 3;
 /** How far a trace usually strays, on each part of a key. */
-const NOISE = { cuts: 0.005, back: 0.01, head: 0.012, shoulderOrPoint: 0.014 };
+const NOISE = { cuts: 0.005, back: 0.01, head: 0.012, shoulderOrPoint: 0.02 };
 /** The squared error, in noises, at which a span counts half: at first, and once the two are roughly lined up. */
 const OUTLIER = { first: 40, later: 6 };
 /** A part of the head that is trusted less than this is partly taken as hidden. */
 const SEEN = 0.5;
+/** A back that is lost in its shadow may lie this far from its trace, and one that is trusted this much no way at all. */
+const FAINT_BACK = { slip: 0.02, plain: 0.8 };
 
 function noiseAt(along: number, side: number) {
 	if (along < 0) return NOISE.head;
@@ -126,9 +128,14 @@ export function alignTo(saved: Profile, stray: KeyShape, start: Warp): { warp: W
 		);
 	}
 
-	// Where the head is hidden, it may as well be the saved key's.
+	// Where the head is hidden, or the back faint, it may as well be the saved key's.
 	for (let n = 0; n < 2 * SPANS; n++) {
-		if (n % SPANS < HEAD_SPANS) heights[n] += Math.max(0, 1 - trust[n] / SEEN) * (saved.heights[n] - heights[n]);
+		const gap = saved.heights[n] - heights[n];
+		if (n % SPANS < HEAD_SPANS) heights[n] += Math.max(0, 1 - trust[n] / SEEN) * gap;
+		else if (n >= SPANS && stray.kind === "cut") {
+			const slip = FAINT_BACK.slip * Math.max(0, 1 - trust[n] / FAINT_BACK.plain);
+			heights[n] += clamp(gap, -slip, slip);
+		}
 	}
 	return { warp, profile: { lever: saved.lever, heights } };
 }

@@ -58,8 +58,8 @@ export function cutnessOf({ lever, heights }: Profile): number {
 }
 
 /** The top of a lever key's bit. Its two walls are far taller than any step, and would drown them. */
-export function stepsOf(heights: Float64Array): Float64Array {
-	const floor = quantile(heights, 0.9) - DEEPEST_STEP;
+export function stepsOf(heights: Float64Array, top = heights): Float64Array {
+	const floor = quantile(top, 0.9) - DEEPEST_STEP;
 	return heights.map((height) => Math.max(height, floor));
 }
 

@@ -1,4 +1,4 @@
-import { columnAt, type KeyShape } from "@/core/recognition/shape";
+import { columnAt, type KeyShape, OUTWARD } from "@/core/recognition/shape";
 
 /** What a fingerprint holds of a key: each edge's mean height between stations. The cut edge's come first. */
 export interface Profile {
@@ -50,11 +50,12 @@ export function meansBetween(values: Float32Array, stations: ArrayLike<number>):
 	return means;
 }
 
-/** `slip` moves the shoulder towards the tip by that share of the blade. */
-export function profileOf({ kind, edges }: KeyShape, slip = 0): Profile {
+/** `slip` moves the shoulder towards the tip by that share of the blade, and `turn` tilts the key by that slope. */
+export function profileOf({ kind, edges }: KeyShape, slip = 0, turn = 0): Profile {
 	const lever = kind === "lever";
 	const stations = stationsOf(lever).map((at) => slip + at * (1 - slip));
 	const heights = new Float64Array(2 * SPANS);
 	edges.forEach((edge, side) => heights.set(meansBetween(edge.heights, stations), side * SPANS));
-	return { lever, heights: heights.map((height) => height / (1 - slip)) };
+	const tilt = (n: number) => OUTWARD[n < SPANS ? 0 : 1] * turn * (stations[n % SPANS] - 0.5);
+	return { lever, heights: heights.map((height, n) => height / (1 - slip) + tilt(n)) };
 }

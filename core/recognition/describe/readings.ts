@@ -1,4 +1,4 @@
-import type { Signature } from "@/core/recognition/fingerprint";
+import { FINGERPRINT_LENGTH, type Signature } from "@/core/recognition/fingerprint";
 import { highest } from "@/core/recognition/math/numbers";
 import { product, scoreSignatures } from "@/core/recognition/score";
 import { flipShape, type KeyShape } from "@/core/recognition/shape";
@@ -9,6 +9,8 @@ import { profileOf } from "./profile";
 
 /** Shares of the blade by which two photos may disagree on where the shoulder is. */
 const SLIPS = [0, -0.035, 0.035, -0.075, 0.075, -0.125, 0.125];
+/** Slopes by which they may disagree on the blade's direction, as when one lost the back in its shadow. */
+const TURNS = [0, -0.025, 0.025, -0.05, 0.05];
 
 /** A back that looks this much as cut as the other edge may be the cut one. A plain back would fit any uncut key. */
 const AS_CUT = 0.5;
@@ -21,7 +23,7 @@ interface Face {
 const known = new WeakMap<KeyShape, Face[]>();
 
 /** A stray as it might be posed, before any saved key is looked at: either face up, and its shoulder a little off. */
-export function facesOf(stray: KeyShape): Face[] {
+function facesOf(stray: KeyShape): Face[] {
 	if (!known.has(stray)) {
 		const flipped = flipShape(stray);
 		const eitherFace =
@@ -35,6 +37,18 @@ export function facesOf(stray: KeyShape): Face[] {
 		);
 	}
 	return known.get(stray)!;
+}
+
+/** The sum of a stray's fingerprints in every likely pose. One product with it says whether a saved key is worth a reading. */
+export function blendOf(stray: KeyShape): Float32Array {
+	const blend = new Float32Array(FINGERPRINT_LENGTH);
+	for (const { face } of facesOf(stray)) {
+		for (const profile of SLIPS.flatMap((slip) => TURNS.map((turn) => profileOf(face, slip, turn)))) {
+			const { fingerprint } = embed(profile);
+			for (let n = 0; n < FINGERPRINT_LENGTH; n++) blend[n] += fingerprint[n];
+		}
+	}
+	return blend;
 }
 
 /** The reading of a stray that scores highest against one saved signature. */

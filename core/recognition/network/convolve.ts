@@ -49,8 +49,15 @@ function pack({ weights, channels, scales, biases }: Step): Packed {
 	return { rows, scales: Float64Array.from(scales), biases: Float64Array.from(biases, (bias) => bias + 0.5) };
 }
 
-/** The packed sums of every cell in one row of the result, cell by cell. */
-function sumRow(input: Activations, { kernel, stride }: Step, rows: Float64Array[], y: number, sums: Float64Array) {
+/** The packed sums of the wanted cells in one row of the result, cell by cell. */
+function sumRow(
+	input: Activations,
+	{ kernel, stride }: Step,
+	rows: Float64Array[],
+	y: number,
+	wanted: Uint8Array,
+	sums: Float64Array,
+) {
 	const { width, height, channels, values, places, starts } = input;
 	const pad = (kernel - 1) >> 1;
 	const top = y * stride - pad;
@@ -59,7 +66,8 @@ function sumRow(input: Activations, { kernel, stride }: Step, rows: Float64Array
 	for (let done = 0, count = rows.length; done < count;) {
 		const wide = count - done >= 2 * SUMS;
 		const [w0, w1, w2, w3, w4 = w0, w5 = w0, w6 = w0, w7 = w0] = rows.slice(done);
-		for (let at = done, left = -pad; at < sums.length; at += count, left += stride) {
+		for (let x = 0, at = done, left = -pad; at < sums.length; at += count, left += stride) {
+			if (!wanted[x++]) continue;
 			const from = left < 0 ? 0 : left;
 			const to = left + kernel > width ? width : left + kernel;
 			let s0 = 0,
@@ -100,7 +108,8 @@ function sumRow(input: Activations, { kernel, stride }: Step, rows: Float64Array
 	}
 }
 
-export function convolve(input: Activations, step: Step): Activations {
+/** Cells that are 0 in `wanted` are left empty. */
+export function convolve(input: Activations, step: Step, wanted?: Uint8Array): Activations {
 	const packed = packedSteps.get(step) ?? pack(step);
 	packedSteps.set(step, packed);
 	const { rows, scales, biases } = packed;
@@ -111,14 +120,17 @@ export function convolve(input: Activations, step: Step): Activations {
 	const result = emptyActivations({ width, height }, channels);
 	const { values, places, starts } = result;
 	const sums = new Float64Array(width * rows.length);
+	const everyCell = new Uint8Array(width).fill(1);
 	const least = step.output ? -Infinity : 1;
 	// Locals, which Hermes reaches sooner than a module's constants.
 	const [middleLane, highLane, rounder] = [LANE, LANE * LANE, ROUNDER];
 
 	for (let y = 0, cell = 0, count = 0; y < height; y++) {
-		sumRow(input, step, rows, y, sums);
-		for (let x = 0, place = 0; x < width; x++) {
-			for (let channel = 0, at = x * rows.length; channel < channels; at++) {
+		const inRow = wanted?.subarray(y * width, (y + 1) * width) ?? everyCell;
+		sumRow(input, step, rows, y, inRow, sums);
+		for (let x = 0; x < width; x++, starts[++cell] = count) {
+			if (!inRow[x]) continue;
+			for (let channel = 0, place = x * channels, at = x * rows.length; channel < channels; at++) {
 				let rest = sums[at];
 				const high = rest / highLane + rounder - rounder;
 				rest -= high * highLane;
@@ -140,7 +152,6 @@ export function convolve(input: Activations, step: Step): Activations {
 				}
 				place += 3;
 			}
-			starts[++cell] = count;
 		}
 	}
 	return result;

@@ -21,16 +21,28 @@ function marksOf({ width, height, channels, values, places, starts }: Activation
 	return { width, height, channels, values: marks };
 }
 
-/** Runs a U-Net from tools/train, and gives its outputs, coarsest first. The input is used up. */
-export async function runNetwork(steps: Step[], input: Activations, pause?: Pause): Promise<Marks[]> {
+/**
+ * Runs a U-Net from tools/train, and gives its outputs, coarsest first. The input is used up. From the first output,
+ * `focus` picks the cells of the second that are worth working out.
+ */
+export async function runNetwork(
+	steps: Step[],
+	input: Activations,
+	pause?: Pause,
+	focus?: (coarse: Marks) => Uint8Array,
+): Promise<Marks[]> {
 	const results = [input];
+	const outputs: Marks[] = [];
+	let wanted: Uint8Array | undefined;
 	for (const step of steps) {
 		await pause?.((results.length - 1) / steps.length);
-		const result = convolve(results[step.source], step);
+		const result = convolve(results[step.source], step, step.plus === null ? wanted : undefined);
 		results.push(step.plus === null ? result : addEnlarged(results[step.plus], result));
 		if (step.plus !== null) recycle([result]);
+		if (!step.output) continue;
+		outputs.push(marksOf(result));
+		wanted ??= focus?.(outputs[0]);
 	}
-	const outputs = results.filter((_, index) => steps[index - 1]?.output).map(marksOf);
 	recycle(results);
 	return outputs;
 }

@@ -1,5 +1,5 @@
 /** The log-odds that a path gives up for each cell that it rises or falls. It stops an edge hopping to a shadow and back. */
-const CLIMB = 0.4;
+const CLIMB = 0.25;
 /** Cells to either side of a peak that still speak for the same place. */
 const PEAK_REACH = 2;
 /** Log-odds this far under the peak's add nothing. */

@@ -1,8 +1,9 @@
 import type { Picture, Region } from "@/core/recognition/image/picture";
 import type { Pixels } from "@/core/recognition/image/pixels";
 import { intoRegion, regionAround } from "@/core/recognition/image/regions";
-import { between, type Frame, frameBetween, toPhoto, widened } from "@/core/recognition/math/geometry";
-import type { KeyShape } from "@/core/recognition/shape";
+import { type Frame, frameBetween, toPhoto, widened } from "@/core/recognition/math/geometry";
+import { clamp, quantile } from "@/core/recognition/math/numbers";
+import { frameOf, type KeyShape, stretchOf } from "@/core/recognition/shape";
 import tracer from "./tracer.json";
 
 /** The part of a picture round one key, at the size that the tracer reads. */
@@ -11,26 +12,26 @@ export interface CloseUp {
 	pixels: Pixels;
 }
 
-const { columns, rows } = tracer;
+const { columns, rows, held } = tracer;
 /** Pixels from neck to tip. */
 const CLOSE_BLADE = 160;
 
-/** A lever key's strip starts a third of the way along its shaft, and is twice as broad, to hold the bit in detail. */
-const LEVER = { from: 1 / 3, breadth: 2 };
+/** A lever key's strip starts a third of the way along its shaft, and is this many times as broad as its bit is tall. */
+const LEVER = { from: 1 / 3, breadth: 2.5 };
 
-/** The best frame in which to trace a key again. */
-export function stripFrameFor({ kind, pose: { shoulder, tip } }: KeyShape): Frame {
-	if (kind !== "lever") return frameBetween(shoulder, tip);
-	return widened(frameBetween(between(shoulder, tip, LEVER.from), tip), LEVER.breadth);
+/** The best frame in which to trace a key again. A lever key's bit fills the dense rows of its strip. */
+export function stripFrameFor({ kind, pose, edges }: KeyShape): Frame {
+	if (kind !== "lever") return frameBetween(pose.shoulder, pose.tip);
+	const [bit, back] = edges.map(({ heights }) => quantile(stretchOf(heights, 0.5, 1), 0.95));
+	const [from, to] = [LEVER.from, 1].map((along) => toPhoto(frameOf(pose), along, (back - bit) / 2));
+	return widened(frameBetween(from, to), clamp((LEVER.breadth * (bit + back)) / (1 - LEVER.from), 1, 2.5));
 }
 
-const cornersOf = (frame: Frame) =>
-	[columns[0], columns[columns.length - 1]].flatMap((x) =>
-		[rows[0], rows[rows.length - 1]].map((y) => toPhoto(frame, x, y)),
-	);
-
 export async function closeUpOf(picture: Picture, frame: Frame): Promise<CloseUp> {
-	const region = regionAround(picture, cornersOf(frame));
+	const region = regionAround(
+		picture,
+		held.map(([x, y]) => toPhoto(frame, x, y)),
+	);
 	const scale = Math.min(1, CLOSE_BLADE / Math.hypot(frame.along.x, frame.along.y));
 	const [width, height] = [region.width, region.height].map((side) => Math.max(2, Math.round(side * scale)));
 	return { region, pixels: await picture.pixels(region, { width, height }) };
