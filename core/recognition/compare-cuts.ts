@@ -24,14 +24,14 @@ interface Spans {
 
 /** Hundredths of the blade, from clear of the head to short of the point. Lengths below are in these spans. */
 const STATIONS = Array.from({ length: 74 }, (_, n) => 0.19 + n / 100);
-const CUT_WIDTH = { flat: 5, lever: 3 };
+const CUT_WIDTH = { flat: 4, lever: 3 };
 /** A shoulder falls this far within `run` spans, more steeply than any cut, and lies in the first `within`. */
 const SHOULDER = { fall: 0.042, run: 3, within: 18 };
 /**
- * A cut differs by this much, in blade lengths: 0.3 mm on a usual key, where one step of a cut is 0.4 to 0.6 mm. The
+ * A cut differs by this much, in blade lengths: 0.25 mm on a usual key, where one step of a cut is 0.4 to 0.6 mm. The
  * better all the rest fits, the more a single place is taken for a slip of the trace, up to 0.5 mm.
  */
-const LEAST_DIFFERENCE = { atSure: 0.01, perScore: 0.04 };
+const LEAST_DIFFERENCE = { atSure: 0.009, perScore: 0.05 };
 /** Those hold for an edge that is trusted this much. A fainter one slips further, and a plainer one less far. */
 const USUAL_TRUST = 0.75;
 /** A cut that is trusted less than this, in either photo, was not seen. A second cut edge must show more plainly. */

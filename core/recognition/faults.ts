@@ -23,7 +23,7 @@ export interface Check {
 /** In blade lengths from the neck: no key is cut nearer to its head. */
 const FIRST_CUT = 0.2;
 /** For something that is all in view; and for something that is not, of which it is easier to be wrong. */
-const LEAST_KEY_ODDS = { whole: 3, partial: 5.5 };
+const LEAST_KEY_ODDS = { whole: 4, partial: 5.5 };
 /** What is no key seldom has a clear edge: the log-odds that are lost for each unit of clarity under `usual`. */
 const FAINT_EDGE = { usual: 0.7, cost: 8 };
 const LEAST_ROOM = 0.012;
