@@ -28,10 +28,10 @@ const CUT_WIDTH = { flat: 4, lever: 3 };
 /** A shoulder falls this far within `run` spans, more steeply than any cut, and lies in the first `within`. */
 const SHOULDER = { fall: 0.042, run: 3, within: 18 };
 /**
- * A cut differs by this much, in blade lengths: 0.25 mm on a usual key, where one step of a cut is 0.4 to 0.6 mm. The
- * better all the rest fits, the more a single place is taken for a slip of the trace, up to 0.5 mm.
+ * A cut differs by this much, in blade lengths: 0.2 mm on a usual key, where one step of a cut is 0.4 to 0.6 mm. The
+ * better all the rest fits, the more a single place is taken for a slip of the trace, up to 0.55 mm.
  */
-const LEAST_DIFFERENCE = { atSure: 0.009, perScore: 0.05 };
+const LEAST_DIFFERENCE = { atSure: 0.007, perScore: 0.07 };
 /** Those hold for an edge that is trusted this much. A fainter one slips further, and a plainer one less far. */
 const USUAL_TRUST = 0.75;
 /** A cut that is trusted less than this, in either photo, was not seen. A second cut edge must show more plainly. */

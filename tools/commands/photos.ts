@@ -8,9 +8,9 @@ import { identify } from "@/core/library/identify";
 import type { Library } from "@/core/library/library";
 import { countWaitingPhotos, measureWaitingPhotos } from "@/core/library/measure-photos";
 import { cutOut } from "@/core/library/new-photo";
-import { type OpenPicture, withPicture } from "@/core/library/open-picture";
+import type { OpenPicture } from "@/core/library/open-picture";
 import { refusalOf, showsSeveralKeys } from "@/core/library/sighting";
-import { readKeys } from "@/core/recognition/read-key";
+import { type FoundKey, readKeys } from "@/core/recognition/read-key";
 import { counted } from "@/core/text";
 import { openPicture } from "@/tools/node/picture";
 import { withLibrary } from "./with-library";
@@ -21,35 +21,46 @@ const refusal = (reason: string, cause?: unknown) =>
 export const openFile = async (file: string) =>
 	openPicture(await readFile(file).catch((error) => Promise.reject(refusal("unreadable-file", error))));
 
+interface Photo {
+	file: string;
+	picture: OpenPicture;
+	keys: FoundKey[];
+}
+
+/** `thorough` is for a photo that is to stand for its key. */
+export async function readPhoto(file: string, thorough = false): Promise<Photo> {
+	const picture = await openFile(file);
+	return { file, picture, keys: await readKeys(picture, { thorough }) };
+}
+
 /** Prints one JSON line a photo: what `describe` makes of it, or why it was refused. */
-async function printEach(files: string[], describe: (picture: OpenPicture, file: string) => Promise<object>) {
-	let next = openFile(files[0]);
+async function printEach(files: string[], thorough: boolean, describe: (photo: Photo) => object | Promise<object>) {
+	let next = readPhoto(files[0], thorough);
 	for (const [index, file] of files.entries()) {
-		const opening = next;
-		// The next photo is decoded on another thread meanwhile. Its failure is met in its turn.
-		if (index + 1 < files.length) (next = openFile(files[index + 1])).catch(() => undefined);
-		const line = await withPicture(opening, (picture) => describe(picture, file)).catch((error) =>
-			error instanceof Failure ? { refused: error.kind } : Promise.reject(error),
-		);
+		const reading = next;
+		// Two at once, so that one is traced while other threads scale the other. A failure is met in its turn.
+		if (index + 1 < files.length) (next = readPhoto(files[index + 1], thorough)).catch(() => undefined);
+		const line = await reading
+			.then(describe)
+			.catch((error) => (error instanceof Failure ? { refused: error.kind } : Promise.reject(error)));
 		console.log(JSON.stringify({ file, ...line }));
 	}
 }
 
-async function soleKeyOf(picture: OpenPicture) {
-	const keys = await readKeys(picture, { thorough: true });
+function soleKeyOf({ keys }: Photo) {
 	if (showsSeveralKeys(keys)) throw refusal("several-keys");
 	const [key] = keys;
 	if (!key?.reading.ok) throw refusal(refusalOf(keys));
 	return { region: key.region, reading: key.reading };
 }
 
-async function fingerprint(picture: OpenPicture) {
-	const { signature } = (await soleKeyOf(picture)).reading;
+function fingerprint(photo: Photo) {
+	const { signature } = soleKeyOf(photo).reading;
 	return { fingerprint: Array.from(signature.fingerprint), hash64: signature.hash64 };
 }
 
-export async function addKeyFrom(library: Library, picture: OpenPicture, label: string) {
-	const { photo } = await cutOut(library, picture, await soleKeyOf(picture));
+export async function addKeyFrom(library: Library, shot: Photo, label = parse(shot.file).name) {
+	const { photo } = await cutOut(library, shot.picture, soleKeyOf(shot));
 	const fields = { label, code: null, quantity: 1, tags: [], notes: null };
 	const draft = { ...fields, id: library.newId(), photos: [photo], primaryPhotoId: null };
 	try {
@@ -61,8 +72,7 @@ export async function addKeyFrom(library: Library, picture: OpenPicture, label: 
 	}
 }
 
-async function identifyAll(library: Library, picture: OpenPicture) {
-	const found = await readKeys(picture);
+async function identifyAll(library: Library, { keys: found }: Photo) {
 	if (!found.some(({ reading }) => reading.ok)) throw refusal(refusalOf(found));
 	const keys = [];
 	for (const { reading } of found) {
@@ -78,7 +88,7 @@ async function identifyAll(library: Library, picture: OpenPicture) {
 
 export function addPhotoCommands(program: Command): void {
 	const withMeasuredLibrary =
-		(describe: (library: Library, picture: OpenPicture, file: string) => Promise<object>, { create = false } = {}) =>
+		(describe: (library: Library, photo: Photo) => Promise<object>, { saving = false } = {}) =>
 		(files: string[]) =>
 			withLibrary(
 				program,
@@ -87,18 +97,16 @@ export function addPhotoCommands(program: Command): void {
 					const unread = await countWaitingPhotos(library);
 					if (unread > 0)
 						console.error(`${counted(unread, "saved photo")} could not be read, and will not be compared.`);
-					await printEach(files, (picture, file) => describe(library, picture, file));
+					await printEach(files, saving, (photo) => describe(library, photo));
 				},
-				{ create },
+				{ create: saving },
 			);
 
 	program
 		.command("add")
 		.description("save a key for each photo, labelled with the file's name, and print its possible duplicates")
 		.argument("<photos...>", "photos of one key each")
-		.action(
-			withMeasuredLibrary((library, picture, file) => addKeyFrom(library, picture, parse(file).name), { create: true }),
-		);
+		.action(withMeasuredLibrary(addKeyFrom, { saving: true }));
 
 	program
 		.command("identify")
@@ -110,5 +118,5 @@ export function addPhotoCommands(program: Command): void {
 		.command("fingerprint")
 		.description("print one JSON line a photo: its fingerprint and hash, or why it was refused")
 		.argument("<files...>", "photos of one key each")
-		.action((files: string[]) => printEach(files, fingerprint));
+		.action((files: string[]) => printEach(files, true, fingerprint));
 }

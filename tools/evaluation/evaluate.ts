@@ -3,7 +3,7 @@ import type { KeySignature } from "@/core/library/signature-index";
 import { matchKey } from "@/core/recognition/match-key";
 import type { FoundKey } from "@/core/recognition/read-key";
 import { type Answer, isMiss, judge, type Outcome, summarise } from "./outcomes";
-import { type PhotoSet, type Query, readPhoto, withPhotoSet } from "./photo-set";
+import { type PhotoSet, type Query, readQuery, withPhotoSet } from "./photo-set";
 
 /** Asks twice: among all saved keys, and with the photo's own left out. */
 export async function answerWith(
@@ -34,7 +34,7 @@ export const evaluate = (folder: string) =>
 	withPhotoSet(folder, async (set) => {
 		const outcomes: Outcome[] = [];
 		for (const query of set.queries) {
-			outcomes.push(judge(set, query, await answersOnPhone(set, query, (await readPhoto(query)).keys)));
+			outcomes.push(judge(set, query, await answersOnPhone(set, query, (await readQuery(query)).keys)));
 		}
 		return { saved: set.saved, outcomes };
 	});

@@ -1,7 +1,7 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { fitTuning, type Traced, type TracedSet } from "./fit-tuning";
-import { ONE_OUTLINE, readManifest, readPhoto } from "./photo-set";
+import { ONE_OUTLINE, readManifest, readQuery } from "./photo-set";
 
 const TUNING_FILE = join(__dirname, "../../core/recognition/describe/tuning.json");
 const HELD_OUT_ONE_IN = 3;
@@ -16,7 +16,7 @@ async function traceFolder(folder: string): Promise<TracedSet> {
 	const traced: Traced[] = [];
 	for (const photo of photos) {
 		if (photo.truth.length === 0 || photo.tier === "covered" || blanks.get(photo.truth[0]) === ONE_OUTLINE) continue;
-		for (const { reading } of (await readPhoto(photo)).keys.slice(0, photo.truth.length)) {
+		for (const { reading } of (await readQuery(photo)).keys.slice(0, photo.truth.length)) {
 			if (reading.ok) traced.push({ ...photo, shape: reading.shape });
 		}
 	}

@@ -7,12 +7,12 @@ import { cutOut, keepWhole } from "@/core/library/new-photo";
 import { startServer } from "@/tools/node/server-process";
 import { answersOnPhone, answerWith } from "./evaluate";
 import { isMiss, judge, summarise } from "./outcomes";
-import { type PhotoSet, type Query, readPhoto, withPhotoSet } from "./photo-set";
+import { type PhotoSet, type Query, readQuery, withPhotoSet } from "./photo-set";
 
 /** The phone's answer, and the one that a user ends with who goes online wherever it is offered. */
 async function ask(set: PhotoSet, client: AnalysisClient, query: Query) {
 	const { library } = set;
-	const { picture, keys } = await readPhoto(query);
+	const { picture, keys } = await readQuery(query);
 	const [key] = keys;
 	const [phone] = await answersOnPhone(set, query, keys.slice(0, 1));
 	const stray = await (key ? cutOut(library, picture, key) : keepWhole(library, picture, "no-key"));

@@ -3,8 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import * as z from "zod/mini";
 import { type Library, openLibrary } from "@/core/library/library";
-import { readKeys } from "@/core/recognition/read-key";
-import { addKeyFrom, openFile } from "@/tools/commands/photos";
+import { addKeyFrom, readPhoto } from "@/tools/commands/photos";
 import { libraryPartsIn } from "@/tools/node/library";
 
 const manifestSchema = z.object({
@@ -38,10 +37,7 @@ export async function readManifest(folder: string) {
 	};
 }
 
-export async function readPhoto({ file, tier }: Query) {
-	const picture = await openFile(file);
-	return { picture, keys: await readKeys(picture, { thorough: tier === "library" }) };
-}
+export const readQuery = ({ file, tier }: Query) => readPhoto(file, tier === "library");
 
 async function fill(library: Library, folder: string) {
 	const { blanks, photos } = await readManifest(folder);
@@ -49,7 +45,9 @@ async function fill(library: Library, folder: string) {
 	const saved = { photos: 0, refused: 0, falseDuplicates: 0 };
 	for (const photo of photos.filter(({ tier }) => tier === "library")) {
 		const [key] = photo.truth;
-		const added = await addKeyFrom(library, await openFile(photo.file), key).catch(() => null);
+		const added = await readQuery(photo)
+			.then((shot) => addKeyFrom(library, shot, key))
+			.catch(() => null);
 		saved.photos++;
 		if (!added) saved.refused++;
 		else if (!isApart(photo) && added.duplicates.some((label) => label !== key)) saved.falseDuplicates++;
