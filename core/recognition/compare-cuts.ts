@@ -25,6 +25,8 @@ interface Spans {
 /** Hundredths of the blade, from clear of the head to short of the point. Lengths below are in these spans. */
 const STATIONS = Array.from({ length: 74 }, (_, n) => 0.19 + n / 100);
 const CUT_WIDTH = { flat: 4, lever: 3 };
+/** Differences that lie closer than this are at one cut. */
+const CUT_PITCH = 11;
 /** A shoulder falls this far within `run` spans, more steeply than any cut, and lies in the first `within`. */
 const SHOULDER = { fall: 0.042, run: 3, within: 18 };
 /**
@@ -98,7 +100,7 @@ export function compareCuts(stray: KeyShape, saved: KeyShape): CutComparison {
 		const differing = stretches.filter(({ trust: seen, gap }) => seen >= LEAST_TRUST[side] && gap >= allowedAt(seen));
 		const worst: typeof differing = [];
 		for (const one of differing.sort((a, b) => b.gap - a.gap)) {
-			if (worst.every(({ span }) => Math.abs(span - one.span) >= 2 * CUT_WIDTH.flat)) worst.push(one);
+			if (worst.every(({ span }) => Math.abs(span - one.span) >= CUT_PITCH)) worst.push(one);
 		}
 		const pointOn = (pose: BladePose, of: Float64Array, span: number) =>
 			toPhoto(frameOf(pose), STATIONS[span], OUTWARD[side] * of[span]);
