@@ -23,6 +23,8 @@ const LEAST_VOTE = 0.12;
 const REACH = { aside: 0.2, beyond: 0.4 };
 /** The tangent of the angle by which two guesses at one blade may differ. */
 const MOST_TURN = 0.6;
+/** In a stub's lengths, where the rest of its blade may end; and how likely that rest, or a head before it, must be. */
+const REST = { ahead: 3.5, aside: 0.3, likely: 0.4 };
 
 export const lengthOf = ({ neck, tip }: Axis) => distance(neck, tip);
 
@@ -56,6 +58,21 @@ function endsOf({ cells, neck, tip }: Pool): Axis {
 	return { neck: endAt("neck", Math.min(...places)), tip: endAt("tip", Math.max(...places)) };
 }
 
+/** Whether a headless piece lies further along a stub's line, as when a finger lies across the middle of a blade. */
+function carriesOn(stub: Candidate, piece: Candidate, cells: Cell[]): boolean {
+	const inFrame = (point: Point) => toFrame(frameBetween(stub.neck, stub.tip), point);
+	const [neck, tip] = [piece.neck, piece.tip].map(inFrame);
+	const isBetween = ({ x, y }: Point) => x > 1 && x < tip.x && Math.abs(y) < 1;
+	return (
+		Math.min(stub.likelihood, piece.likelihood) >= REST.likely &&
+		neck.x > 1 &&
+		tip.x < REST.ahead &&
+		Math.abs(tip.y) < REST.aside &&
+		Math.abs(tip.y - neck.y) < MOST_TURN * (tip.x - neck.x) &&
+		!cells.some(({ centre, head }) => head >= REST.likely && isBetween(inFrame(centre)))
+	);
+}
+
 /** Pools the cells that point along the same line, so blades that touch stay apart. Likeliest first. */
 export function candidatesOf(cells: Cell[]): Candidate[] {
 	const pools: Pool[] = [];
@@ -68,7 +85,10 @@ export function candidatesOf(cells: Cell[]): Candidate[] {
 		else pools.push({ neck: cell.neck, tip: cell.tip, cells: [cell] });
 	}
 	const votesOf = (pool: Pool) => pool.cells.reduce((sum, { blade }) => sum + blade ** 2, 0);
-	return pools
+	const pieces = pools
 		.sort((a, b) => votesOf(b) - votesOf(a))
 		.map(({ neck, tip, cells: [best] }) => ({ neck, tip, likelihood: best.blade }));
+	return pieces
+		.filter((piece) => !pieces.some((stub) => carriesOn(stub, piece, cells)))
+		.map((stub) => ({ ...stub, tip: (pieces.find((piece) => carriesOn(stub, piece, cells)) ?? stub).tip }));
 }
