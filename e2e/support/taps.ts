@@ -9,6 +9,8 @@ async function centreOf(control) {
  * The guard's timer is held meanwhile, so that a slow machine cannot turn them into two deliberate taps.
  */
 export async function doubleTap(page, control, between = async () => undefined) {
+	// The first tap must not be taken for the second half of an earlier one, nor aim at a screen that is still settling.
+	await page.waitForTimeout(500);
 	const { x, y } = "x" in control ? control : await centreOf(control);
 	await page.evaluate(() => {
 		const start = window.setTimeout;
