@@ -10,7 +10,7 @@ import { profileOf } from "./profile";
 /** Shares of the blade by which two photos may disagree on where the shoulder is. */
 const SLIPS = [0, -0.035, 0.035, -0.075, 0.075, -0.125, 0.125];
 /** Slopes by which they may disagree on the blade's direction, as when one lost the back in its shadow. */
-const TURNS = [0, -0.025, 0.025, -0.05, 0.05];
+const TURNS = [-0.025, 0.025, -0.05, 0.05];
 
 /** A back that looks this much as cut as the other edge may be the cut one. A plain back would fit any uncut key. */
 const AS_CUT = 0.5;
@@ -42,11 +42,14 @@ function facesOf(stray: KeyShape): Face[] {
 /** The sum of a stray's fingerprints in every likely pose. One product with it says whether a saved key is worth a reading. */
 export function blendOf(stray: KeyShape): Float32Array {
 	const blend = new Float32Array(FINGERPRINT_LENGTH);
-	for (const { face } of facesOf(stray)) {
-		for (const profile of SLIPS.flatMap((slip) => TURNS.map((turn) => profileOf(face, slip, turn)))) {
-			const { fingerprint } = embed(profile);
-			for (let n = 0; n < FINGERPRINT_LENGTH; n++) blend[n] += fingerprint[n];
-		}
+	const fingerprints = facesOf(stray).flatMap(({ face, readings }) =>
+		readings.flatMap(({ slip, fingerprint }) => [
+			fingerprint,
+			...TURNS.map((turn) => embed(profileOf(face, slip, turn)).fingerprint),
+		]),
+	);
+	for (const fingerprint of fingerprints) {
+		for (let n = 0; n < FINGERPRINT_LENGTH; n++) blend[n] += fingerprint[n];
 	}
 	return blend;
 }

@@ -28,8 +28,12 @@ export interface Trace extends Axis {
 /** Follows both sides of the key that lies along a frame, with its neck near (0, 0) and its tip near (1, 0). */
 export async function traceKey(closeUp: CloseUp, frame: Frame, pause?: Pause): Promise<Trace> {
 	const strip = stripOf(closeUp, frame);
-	const [coarse, fine] = await runNetwork(tracer.steps, planesOf(strip), pause, (marks) => roughKeyOf(marks).wanted);
-	const { neck, tip, columns, key, lever, wanted } = roughKeyOf(coarse);
+	let rough!: ReturnType<typeof roughKeyOf>;
+	const [coarse, fine] = await runNetwork(tracer.steps, planesOf(strip), pause, (marks) => {
+		rough = roughKeyOf(marks);
+		return rough.wanted;
+	});
+	const { neck, tip, columns, key, lever, wanted } = rough;
 	const inPicture = (x: number, y: number) => toPhoto(frame, valueAt(tracer.columns, x), valueAt(tracer.rows, y));
 
 	const sides = [0, 1].map((side) => {
